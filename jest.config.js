@@ -1,0 +1,22 @@
+const ES_MODULE_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  'expo',
+  '@expo',
+  'd3-',
+  'internmap',
+  'kdbush',
+  'geokdbush',
+  'tinyqueue',
+  'standard-navigation',
+];
+
+module.exports = {
+  preset: 'jest-expo',
+  resolver: 'react-native-worklets/jest/resolver.js',
+  setupFilesAfterEnv: ['<rootDir>/test/support/setUpJest.ts'],
+  testMatch: ['**/*.test.ts', '**/*.test.tsx'],
+  testTimeout: 120_000,
+  transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')}))`],
+};

@@ -1,0 +1,4 @@
+/** Lets queued sensor events run. Await it between the chunks of a long computation. */
+export function yieldToEventLoop(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, 0));
+}
