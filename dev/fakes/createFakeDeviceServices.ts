@@ -1,0 +1,55 @@
+import type { BatteryState, DeviceServices } from '../../src/services/deviceServices';
+import { getScenario, type Scenario, type ScenarioName } from '../scenarios';
+import type { FlightSimulator } from '../simulator/FlightSimulator';
+import { FakeBatterySource } from './FakeBatterySource';
+import { FakeDisplayService } from './FakeDisplayService';
+import { FakeHapticsService } from './FakeHapticsService';
+import { FakeKeyValueStorage } from './FakeKeyValueStorage';
+import { FakeLocationSource } from './FakeLocationSource';
+import { FakeSensorSource } from './FakeSensorSource';
+import { FakeSystemService } from './FakeSystemService';
+
+const DEFAULT_BATTERY_STATE: BatteryState = { level: 0.82, isCharging: false };
+
+/** The device services with the controls and records that tests use. */
+export interface FakeDeviceServices extends DeviceServices {
+  readonly simulator: FlightSimulator;
+  readonly location: FakeLocationSource;
+  readonly display: FakeDisplayService;
+  readonly battery: FakeBatterySource;
+  readonly haptics: FakeHapticsService;
+  readonly system: FakeSystemService;
+  readonly keyValueStorage: FakeKeyValueStorage;
+}
+
+export interface FakeDeviceOptions {
+  readonly isTablet?: boolean;
+  /** The storage of an earlier launch. Default: empty. */
+  readonly keyValueStorage?: FakeKeyValueStorage;
+}
+
+export function createFakeDeviceServices(
+  scenarioOrName: Scenario | ScenarioName = 'default',
+  { isTablet = false, keyValueStorage = new FakeKeyValueStorage() }: FakeDeviceOptions = {},
+): FakeDeviceServices {
+  const scenario =
+    typeof scenarioOrName === 'string' ? getScenario(scenarioOrName) : scenarioOrName;
+  const system = new FakeSystemService();
+  const sensors = new FakeSensorSource(scenario.flight, system);
+  const { simulator } = sensors;
+
+  const getScreenRotation = () => simulator.getTruth().mount.screenRotationDeg;
+  const display = new FakeDisplayService(isTablet, getScreenRotation());
+  sensors.ticks.subscribe(() => display.setRotation(getScreenRotation()));
+
+  return {
+    simulator,
+    sensors,
+    location: new FakeLocationSource(scenario.locationAccess ?? 'granted', sensors.fixes),
+    display,
+    battery: new FakeBatterySource(scenario.battery ?? DEFAULT_BATTERY_STATE),
+    haptics: new FakeHapticsService(),
+    system,
+    keyValueStorage,
+  };
+}
