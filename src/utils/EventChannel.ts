@@ -16,3 +16,7 @@ export class EventChannel<Value> {
     for (const listener of this.listeners) listener(value);
   }
 }
+
+export function combineSubscriptions(subscriptions: readonly Unsubscribe[]): Unsubscribe {
+  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+}
