@@ -1,0 +1,1 @@
+module.exports = { name: 'Levelwing', slug: 'levelwing', orientation: 'default' };

@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { AppText } from './AppText';
+import { HorizonChip } from './HorizonChip';
+import { IconButton } from './IconButton';
+
+export interface ScreenLayoutProps {
+  title: string;
+  children: ReactNode;
+  /** Controls shown before the horizon chip. */
+  headerActions?: ReactNode;
+  /** The open `Sheet`, if any. */
+  sheet?: ReactNode;
+}
+
+/** The frame of every screen above the panel: back button, title and live horizon chip. */
+export function ScreenLayout({ title, children, headerActions, sheet }: ScreenLayoutProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <View style={styles.fill}>
+      <SafeAreaView style={styles.fill}>
+        <View style={styles.column}>
+          <View style={styles.header}>
+            <IconButton
+              iconName="chevron-back"
+              label={t('common.back')}
+              onPress={() => navigation.goBack()}
+            />
+            <AppText role="heading" variant="title" numberOfLines={1} style={styles.fill}>
+              {title}
+            </AppText>
+            {headerActions}
+            <HorizonChip />
+          </View>
+          {children}
+        </View>
+      </SafeAreaView>
+      {sheet}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  column: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: 1120, paddingHorizontal: 16 },
+  header: { flexDirection: 'row', alignItems: 'center', gap: 10, paddingVertical: 10 },
+});

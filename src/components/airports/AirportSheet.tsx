@@ -1,0 +1,7 @@
+export interface AirportSheetProps {
+  onClose: () => void;
+}
+
+export function AirportSheet(_props: AirportSheetProps) {
+  return null;
+}

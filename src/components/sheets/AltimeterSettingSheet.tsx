@@ -1,0 +1,7 @@
+export interface AltimeterSettingSheetProps {
+  onClose: () => void;
+}
+
+export function AltimeterSettingSheet(_props: AltimeterSettingSheetProps) {
+  return null;
+}

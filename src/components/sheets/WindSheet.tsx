@@ -1,0 +1,7 @@
+export interface WindSheetProps {
+  onClose: () => void;
+}
+
+export function WindSheet(_props: WindSheetProps) {
+  return null;
+}

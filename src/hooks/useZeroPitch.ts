@@ -1,0 +1,3 @@
+export function useZeroPitch(): () => void {
+  return () => {};
+}

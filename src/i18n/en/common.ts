@@ -1,0 +1,26 @@
+export const common = {
+  appName: 'Levelwing',
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  retry: 'Try again',
+  unknownValue: '---',
+  saveFailed: 'Not saved on this device. The change lasts until the app closes.',
+  renderError: {
+    title: 'This could not be shown',
+    message: 'The instruments and any recording keep running.',
+  },
+  units: {
+    ft: 'ft',
+    m: 'm',
+    kt: 'kt',
+    mph: 'mph',
+    kmh: 'km/h',
+    fpm: 'fpm',
+    mps: 'm/s',
+    nm: 'NM',
+    km: 'km',
+    hpa: 'hPa',
+    inhg: 'inHg',
+  },
+} as const;

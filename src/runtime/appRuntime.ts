@@ -1,0 +1,34 @@
+import type { AppServices } from '../services/appServices';
+import { combineSubscriptions, type Unsubscribe } from '../utils/EventChannel';
+import { createAirportRuntime } from './airportRuntime';
+import { connectSettings } from './connectSettings';
+import { createCoreRuntime } from './coreRuntime';
+import { createRecordingRuntime } from './recordingRuntime';
+
+/** Everything that outlives a screen. */
+export type AppRuntime = ReturnType<typeof createAppRuntime>;
+
+export function createAppRuntime(services: AppServices) {
+  const core = createCoreRuntime(services);
+  const airports = createAirportRuntime(core);
+  const recordings = createRecordingRuntime(core);
+  return {
+    ...core,
+    airports,
+    recordings,
+
+    async loadStoredState(): Promise<void> {
+      await Promise.all([core.settingsStore.load(), core.calibrationStore.load()]);
+    },
+
+    /** Starts the background work. Call it after `loadStoredState` and the first render. */
+    start(): Unsubscribe {
+      return combineSubscriptions([
+        connectSettings(core),
+        airports.start(),
+        recordings.start(),
+        () => core.flightSession.stop(),
+      ]);
+    },
+  };
+}

@@ -1,0 +1,3 @@
+export function AlignmentScreen() {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { MapServices } from '../mapServices';
+
+export function createExpoMapServices(): MapServices {
+  return {};
+}

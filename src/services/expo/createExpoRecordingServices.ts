@@ -1,0 +1,5 @@
+import type { RecordingServices } from '../recordingServices';
+
+export function createExpoRecordingServices(): RecordingServices {
+  return {};
+}
