@@ -18,5 +18,7 @@ module.exports = {
   setupFilesAfterEnv: ['<rootDir>/test/support/setUpJest.ts'],
   testMatch: ['**/*.test.ts', '**/*.test.tsx'],
   testTimeout: 120_000,
+  // Without this, every Math call crosses the sandbox and numeric tests run many times slower.
+  sandboxInjectedGlobals: ['Math'],
   transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')}))`],
 };
