@@ -55,7 +55,7 @@ const AEROBATIC_SEQUENCE: readonly Maneuver[] = [
   { durationS: 20, turnRateDegPerS: 6 },
 ];
 
-const SCENARIOS = {
+export const SCENARIOS = {
   default: { flight: LOCAL_FLIGHT },
   onTable: { flight: { initialState: PARKED_AT_PALO_ALTO, mount: FLAT_MOUNT } },
   tableRoll: {
@@ -169,9 +169,3 @@ const SCENARIOS = {
 } satisfies Record<string, Scenario>;
 
 export type ScenarioName = keyof typeof SCENARIOS;
-
-export const SCENARIO_NAMES = Object.keys(SCENARIOS) as readonly ScenarioName[];
-
-export function getScenario(name: ScenarioName): Scenario {
-  return SCENARIOS[name];
-}

@@ -1,5 +1,5 @@
 import type { BatteryState, DeviceServices } from '../../src/services/deviceServices';
-import { getScenario, type Scenario, type ScenarioName } from '../scenarios';
+import { SCENARIOS, type Scenario, type ScenarioName } from '../scenarios';
 import type { FlightSimulator } from '../simulator/FlightSimulator';
 import { FakeBatterySource } from './FakeBatterySource';
 import { FakeDisplayService } from './FakeDisplayService';
@@ -32,8 +32,7 @@ export function createFakeDeviceServices(
   scenarioOrName: Scenario | ScenarioName = 'default',
   { isTablet = false, keyValueStorage = new FakeKeyValueStorage() }: FakeDeviceOptions = {},
 ): FakeDeviceServices {
-  const scenario =
-    typeof scenarioOrName === 'string' ? getScenario(scenarioOrName) : scenarioOrName;
+  const scenario = typeof scenarioOrName === 'string' ? SCENARIOS[scenarioOrName] : scenarioOrName;
   const system = new FakeSystemService();
   const sensors = new FakeSensorSource(scenario.flight, system);
   const { simulator } = sensors;

@@ -2,7 +2,7 @@ import { vec3 } from 'gl-matrix';
 
 import { DEGREES_PER_RADIAN } from '../../src/utils/angles';
 import { M_PER_S_PER_KNOT } from '../../src/utils/units';
-import { getScenario, SCENARIO_NAMES } from '../scenarios';
+import { SCENARIOS } from '../scenarios';
 import { DEFAULT_MOUNT } from './flightPlan';
 import { FlightSimulator } from './FlightSimulator';
 import { applyAngularRate, getDeviceToAircraft, rotateInversely } from './rotations';
@@ -46,7 +46,7 @@ test('the nose is behind the screen of an upright mount', () => {
 });
 
 test('a right roll lowers the right edge of a flat device', () => {
-  const { accelerometer } = fly(getScenario('tableRoll').flight, 20);
+  const { accelerometer } = fly(SCENARIOS.tableRoll.flight, 20);
   expectVectorCloseTo(accelerometer.at(-1), [-0.342, 0, 0.94]);
 });
 
@@ -63,7 +63,7 @@ test('a headwind reduces the ground speed', () => {
 
 test('the integrated gyro follows the true attitude through loops and rolls', () => {
   const sensorErrors = { gyroBiasDegPerS: [0, 0, 0], gyroNoiseDegPerS: 0 };
-  const { gyro, truth } = fly({ ...getScenario('aerobatics').flight, sensorErrors }, 70);
+  const { gyro, truth } = fly({ ...SCENARIOS.aerobatics.flight, sensorErrors }, 70);
   const deviceToNed = getDeviceToAircraft(DEFAULT_MOUNT);
   for (const { x, y, z } of gyro) applyAngularRate(deviceToNed, [x, y, z], 0.01);
   const downDevice = rotateInversely([0, 0, 1], deviceToNed);
@@ -72,12 +72,12 @@ test('the integrated gyro follows the true attitude through loops and rolls', ()
 });
 
 test('the G spike is 3.5 g for 0.3 s', () => {
-  const { accelerometer } = fly(getScenario('gSpike').flight, 30);
+  const { accelerometer } = fly(SCENARIOS.gSpike.flight, 30);
   expect(accelerometer.filter(({ x }) => Math.abs(x - 3.5) < 0.02)).toHaveLength(30);
 });
 
 test('a pressurized cabin holds the pressure of the cabin altitude', () => {
-  const { barometer } = fly(getScenario('pressurizedCabin').flight, 1);
+  const { barometer } = fly(SCENARIOS.pressurizedCabin.flight, 1);
   expect(barometer.at(-1).pressureHpa).toBeCloseTo(753, 0);
 });
 
@@ -91,7 +91,7 @@ test('the seed determines the samples', () => {
   expect(fly({ seed: 7 }, 1).gyro).not.toEqual(fly({ seed: 8 }, 1).gyro);
 });
 
-test.each(SCENARIO_NAMES)('scenario %s stays below 4 g', (name) => {
-  const { accelerometer } = fly(getScenario(name).flight, 40);
+test.each(Object.keys(SCENARIOS))('scenario %s stays below 4 g', (name) => {
+  const { accelerometer } = fly(SCENARIOS[name].flight, 40);
   expect(accelerometer.every(({ x, y, z }) => Math.hypot(x, y, z) < 4)).toBe(true);
 });
