@@ -32,7 +32,8 @@ export function createFakeDeviceServices(
   scenarioOrName: Scenario | ScenarioName = 'default',
   { isTablet = false, keyValueStorage = new FakeKeyValueStorage() }: FakeDeviceOptions = {},
 ): FakeDeviceServices {
-  const scenario = typeof scenarioOrName === 'string' ? SCENARIOS[scenarioOrName] : scenarioOrName;
+  const scenario: Scenario =
+    typeof scenarioOrName === 'string' ? SCENARIOS[scenarioOrName] : scenarioOrName;
   const system = new FakeSystemService();
   const sensors = new FakeSensorSource(scenario.flight, system);
   const { simulator } = sensors;
