@@ -6,6 +6,7 @@ export type DegradedReason =
   | 'converging'
   | 'unaided'
   | 'gpsInconsistent'
+  | 'abruptMotion'
   | 'highVibration'
   | 'lowSampleRate'
   | 'gyroSaturated';

@@ -1,0 +1,141 @@
+import { vec3 } from 'gl-matrix';
+
+import { clampNumber } from '../../../utils/numbers';
+import { STANDARD_GRAVITY_M_PER_S2 } from '../../../utils/units';
+import { AIR_VELOCITY, ATTITUDE, GPS_LATENCY, HEADING, WIND } from '../filter/errorState';
+import type { FilterInitializer } from '../filter/FilterInitializer';
+import type { NavigationFilter } from '../filter/NavigationFilter';
+import { SparseRow } from '../filter/SparseRow';
+import type { InertialStep } from '../filter/StrapdownIntegrator';
+import { GpsConsistencyMonitor } from '../monitors/GpsConsistencyMonitor';
+import { createVector } from '../vectors';
+import type { GpsVelocityFeed } from './GpsVelocityFeed';
+
+const SIGMA_M_PER_S = 0.3;
+/** A receiver smooths its velocity and its latency varies, so acceleration adds error. */
+const SIGMA_PER_ACCELERATION_S = 0.08;
+const GATE_SIGMAS = 4;
+const MAX_LATENCY_S = 2;
+const ACCELERATION_WINDOW_S = 0.5;
+/** Below this speed on the ground, the track says little about the heading. */
+const MIN_GROUND_SPEED_M_PER_S = 4;
+const AIDING_TIMEOUT_S = 3.5;
+
+/** Compares the GPS velocity with the filter's velocity one latency ago. */
+export class GpsVelocityAiding {
+  readonly consistency = new GpsConsistencyMonitor();
+
+  private isHeadingAligned = false;
+  private fusionAgeS = Infinity;
+  private readonly jacobian = new SparseRow();
+  private readonly innovationMPerS = createVector();
+  private readonly velocityChangeMPerS = createVector();
+  private readonly accelerationMPerS2 = createVector();
+
+  constructor(
+    private readonly filter: NavigationFilter,
+    private readonly initializer: FilterInitializer,
+    private readonly feed: GpsVelocityFeed,
+  ) {}
+
+  reset(): void {
+    this.isHeadingAligned = false;
+    this.fusionAgeS = Infinity;
+    this.consistency.reset();
+  }
+
+  isActive(): boolean {
+    return this.fusionAgeS < AIDING_TIMEOUT_S;
+  }
+
+  update(step: InertialStep, isInFlight: boolean): void {
+    const { consistency, feed } = this;
+    this.fusionAgeS += step.durationS;
+    if (!feed.takePendingFix(step.endTimestampS)) return;
+    if (!isInFlight && vec3.length(feed.velocityNedMPerS) < MIN_GROUND_SPEED_M_PER_S) {
+      this.reset();
+      return;
+    }
+    const waitS = step.endTimestampS - feed.timestampS;
+    if (!this.isHeadingAligned) {
+      this.alignToFix(waitS, isInFlight);
+      return;
+    }
+    const isWithinGate = this.getInnovationSigmas(waitS) <= GATE_SIGMAS;
+    const verdict = consistency.judgeFix(isWithinGate, this.innovationMPerS, feed.timestampS);
+    if (verdict === 'fuse') this.fuseFix(waitS);
+    else if (verdict === 'realign') this.alignToFix(waitS, isInFlight);
+    else if (!isInFlight && consistency.isInconsistent) this.reset();
+  }
+
+  /** Takes heading and speed from the fix, as if there were no wind. */
+  private alignToFix(waitS: number, isInFlight: boolean): void {
+    const { initializer } = this;
+    const velocity = this.feed.velocityNedMPerS;
+    initializer.resetHeading(Math.atan2(velocity[1], velocity[0]));
+    initializer.resetAirVelocity(vec3.length(velocity));
+    if (isInFlight) initializer.resetWindToUnknown();
+    this.isHeadingAligned = true;
+    this.fuseFix(waitS);
+  }
+
+  private getInnovationSigmas(waitS: number): number {
+    const { filter, innovationMPerS } = this;
+    const ageS = this.predictFix(waitS);
+    const sigmaMPerS = this.getSigmaMPerS();
+    return Math.hypot(
+      filter.getInnovationSigmas(this.getJacobian(0, ageS), innovationMPerS[0], sigmaMPerS),
+      filter.getInnovationSigmas(this.getJacobian(1, ageS), innovationMPerS[1], sigmaMPerS),
+    );
+  }
+
+  private fuseFix(waitS: number): void {
+    const { filter } = this;
+    for (let axis = 0; axis < 2; axis++) {
+      const jacobian = this.getJacobian(axis, this.predictFix(waitS));
+      filter.fuseMeasurement(jacobian, this.innovationMPerS[axis], this.getSigmaMPerS(), Infinity);
+    }
+    filter.gpsLatencyS = clampNumber(filter.gpsLatencyS, 0, MAX_LATENCY_S);
+    this.fusionAgeS = 0;
+  }
+
+  /** Updates the innovation and the acceleration at the time of the fix, and returns its age. */
+  private predictFix(waitS: number): number {
+    const { accelerationMPerS2, filter, innovationMPerS, velocityChangeMPerS } = this;
+    const history = filter.velocityHistory;
+    const ageS = Math.max(waitS + filter.gpsLatencyS, 0);
+    const windowEndAgeS = Math.max(ageS - ACCELERATION_WINDOW_S / 2, 0);
+    history.getVelocityChange(accelerationMPerS2, windowEndAgeS + ACCELERATION_WINDOW_S);
+    history.getVelocityChange(velocityChangeMPerS, windowEndAgeS);
+    vec3.subtract(accelerationMPerS2, accelerationMPerS2, velocityChangeMPerS);
+    vec3.scale(accelerationMPerS2, accelerationMPerS2, 1 / ACCELERATION_WINDOW_S);
+
+    history.getVelocityChange(velocityChangeMPerS, ageS);
+    vec3.add(innovationMPerS, this.feed.velocityNedMPerS, velocityChangeMPerS);
+    vec3.subtract(innovationMPerS, innovationMPerS, filter.airVelocityNedMPerS);
+    vec3.subtract(innovationMPerS, innovationMPerS, filter.windNedMPerS);
+    innovationMPerS[2] = 0;
+    return ageS;
+  }
+
+  private getSigmaMPerS(): number {
+    const accelerationMPerS2 = Math.hypot(this.accelerationMPerS2[0], this.accelerationMPerS2[1]);
+    return Math.hypot(SIGMA_M_PER_S, SIGMA_PER_ACCELERATION_S * accelerationMPerS2);
+  }
+
+  /** An attitude error turns the air velocity, less the specific force integrated since the fix. */
+  private getJacobian(axis: number, ageS: number): SparseRow {
+    const { velocityChangeMPerS: change } = this;
+    const velocity = this.filter.airVelocityNedMPerS;
+    const otherAxis = 1 - axis;
+    const sign = axis === 0 ? 1 : -1;
+    const downMPerS = velocity[2] - change[2] + STANDARD_GRAVITY_M_PER_S2 * ageS;
+    return this.jacobian
+      .clear()
+      .addTerm(AIR_VELOCITY + axis, 1)
+      .addTerm(WIND + axis, 1)
+      .addTerm(ATTITUDE + otherAxis, sign * downMPerS)
+      .addTerm(HEADING, -sign * (velocity[otherAxis] - change[otherAxis]))
+      .addTerm(GPS_LATENCY, -this.accelerationMPerS2[axis]);
+  }
+}

@@ -1,0 +1,150 @@
+import { mat3, vec3 } from 'gl-matrix';
+
+import { STANDARD_GRAVITY_M_PER_S2 } from '../../../utils/units';
+import { createVector } from '../vectors';
+import {
+  ACCELEROMETER_BIAS,
+  AIR_VELOCITY,
+  ALTITUDE,
+  ATTITUDE,
+  GPS_LATENCY,
+  GYRO_BIAS,
+  MEAN_AIRSPEED,
+  MOUNT_PITCH,
+  MOUNT_YAW,
+} from './errorState';
+import type { NavigationFilter } from './NavigationFilter';
+import { SparseRow } from './SparseRow';
+import type { InertialStep } from './StrapdownIntegrator';
+
+/** Process noise: the standard deviation that a state gains in one second. */
+const ATTITUDE_NOISE_RAD = 0.001;
+const VELOCITY_NOISE_M_PER_S = 0.05;
+const WIND_NOISE_M_PER_S = 0.15;
+const GYRO_BIAS_NOISE_RAD_PER_S = 6e-5;
+const ACCELEROMETER_BIAS_NOISE_M_PER_S2 = 3e-4;
+const ALTITUDE_NOISE_M = 0.2;
+const GPS_LATENCY_NOISE_S = 0.001;
+const MOUNT_YAW_NOISE_RAD = 1e-4;
+const MOUNT_PITCH_NOISE_RAD = 0.001;
+const MEAN_AIRSPEED_NOISE_M_PER_S = 0.3;
+const RANDOM_WALKS = [
+  { firstIndex: GYRO_BIAS, stateCount: 3, noise: GYRO_BIAS_NOISE_RAD_PER_S },
+  { firstIndex: ACCELEROMETER_BIAS, stateCount: 3, noise: ACCELEROMETER_BIAS_NOISE_M_PER_S2 },
+  { firstIndex: ALTITUDE, stateCount: 1, noise: ALTITUDE_NOISE_M },
+  { firstIndex: GPS_LATENCY, stateCount: 1, noise: GPS_LATENCY_NOISE_S },
+  { firstIndex: MOUNT_YAW, stateCount: 1, noise: MOUNT_YAW_NOISE_RAD },
+  { firstIndex: MOUNT_PITCH, stateCount: 1, noise: MOUNT_PITCH_NOISE_RAD },
+  { firstIndex: MEAN_AIRSPEED, stateCount: 1, noise: MEAN_AIRSPEED_NOISE_M_PER_S },
+];
+
+/** Scale and cross-axis error of the gyro: attitude noise in rad/√s per rad/s of rate. */
+const RATE_NOISE_SQRT_S = 0.006;
+/** Noise density per unit of vibration RMS. White noise sampled at 100 Hz would give 0.1 √s. */
+const GYRO_VIBRATION_NOISE_SQRT_S = 0.03;
+const ACCELEROMETER_VIBRATION_NOISE_SQRT_S = 0.03;
+/** Unmeasured angular acceleration and jerk between two samples. Matters only across a gap. */
+const GAP_ANGULAR_ACCELERATION_RAD_PER_S2 = 0.05;
+const GAP_JERK_M_PER_S3 = 1;
+
+export interface VibrationLevels {
+  readonly gyroRmsRadPerS: number;
+  readonly accelerometerRmsG: number;
+}
+
+/** The prediction half of the Kalman filter. The strapdown integrator predicts the attitude. */
+export class FilterPropagator {
+  private readonly row = new SparseRow();
+  private readonly deviceToNed: mat3 = new Float64Array(9);
+  private readonly accelerationNedMPerS2 = createVector();
+
+  constructor(private readonly filter: NavigationFilter) {}
+
+  propagate(step: InertialStep, vibration: VibrationLevels, isInFlight: boolean): void {
+    this.propagateNominalState(step);
+    this.propagateErrors(step.durationS);
+    this.addSensorNoise(step, vibration);
+    this.addRandomWalks(step.durationS);
+    if (isInFlight) this.filter.addWindVariance(WIND_NOISE_M_PER_S ** 2 * step.durationS);
+  }
+
+  private propagateNominalState({ durationS, forceNedMPerS2 }: InertialStep): void {
+    const { accelerationNedMPerS2, filter } = this;
+    const velocity = filter.airVelocityNedMPerS;
+    vec3.copy(accelerationNedMPerS2, forceNedMPerS2);
+    accelerationNedMPerS2[2] += STANDARD_GRAVITY_M_PER_S2;
+    filter.altitudeM -= (velocity[2] + (accelerationNedMPerS2[2] * durationS) / 2) * durationS;
+    vec3.scaleAndAdd(velocity, velocity, accelerationNedMPerS2, durationS);
+    filter.velocityHistory.addStep(durationS, accelerationNedMPerS2);
+  }
+
+  /**
+   * With R the attitude, u the air velocity and g gravity, the errors follow:
+   * altitude' = −(velocity + attitude × u).down
+   * velocity' = g × attitude − u × (R · gyro bias) − R · accelerometer bias
+   * attitude' = −R · gyro bias
+   */
+  private propagateErrors(durationS: number): void {
+    const { row } = this;
+    const { covariance, airVelocityNedMPerS: velocity } = this.filter;
+    const rotation = mat3.fromQuat(this.deviceToNed, this.filter.deviceToNed);
+
+    row.clear().addTerm(AIR_VELOCITY + 2, -durationS);
+    row.addTerm(ATTITUDE, -velocity[1] * durationS).addTerm(ATTITUDE + 1, velocity[0] * durationS);
+    covariance.applyTransition(ALTITUDE, row);
+
+    for (let axis = 0; axis < 3; axis++) {
+      const next = (axis + 1) % 3;
+      const last = (axis + 2) % 3;
+      row.clear();
+      if (axis === 0) row.addTerm(ATTITUDE + 1, -STANDARD_GRAVITY_M_PER_S2 * durationS);
+      if (axis === 1) row.addTerm(ATTITUDE, STANDARD_GRAVITY_M_PER_S2 * durationS);
+      for (let deviceAxis = 0; deviceAxis < 3; deviceAxis++) {
+        const column = 3 * deviceAxis;
+        const crossProduct =
+          velocity[next] * rotation[column + last] - velocity[last] * rotation[column + next];
+        row.addTerm(GYRO_BIAS + deviceAxis, -crossProduct * durationS);
+        row.addTerm(ACCELEROMETER_BIAS + deviceAxis, -rotation[column + axis] * durationS);
+      }
+      covariance.applyTransition(AIR_VELOCITY + axis, row);
+    }
+
+    for (let axis = 0; axis < 3; axis++) {
+      row.clear();
+      for (let deviceAxis = 0; deviceAxis < 3; deviceAxis++) {
+        row.addTerm(GYRO_BIAS + deviceAxis, -rotation[3 * deviceAxis + axis] * durationS);
+      }
+      covariance.applyTransition(ATTITUDE + axis, row);
+    }
+  }
+
+  private addSensorNoise(step: InertialStep, vibration: VibrationLevels): void {
+    const { durationS, longestIntervalS } = step;
+    const forceRmsMPerS2 = vibration.accelerometerRmsG * STANDARD_GRAVITY_M_PER_S2;
+    const gapRateRadPerS = GAP_ANGULAR_ACCELERATION_RAD_PER_S2 * longestIntervalS;
+    const gapForceMPerS2 = GAP_JERK_M_PER_S3 * longestIntervalS;
+
+    const attitudeDensity =
+      ATTITUDE_NOISE_RAD ** 2 +
+      RATE_NOISE_SQRT_S ** 2 * vec3.squaredLength(step.rateDeviceRadPerS) +
+      (GYRO_VIBRATION_NOISE_SQRT_S * vibration.gyroRmsRadPerS) ** 2;
+    const attitudeGapVariance =
+      (gapRateRadPerS ** 2 + vibration.gyroRmsRadPerS ** 2 / 2) * longestIntervalS ** 2;
+    this.filter.addAttitudeVariance(attitudeDensity * durationS + attitudeGapVariance);
+
+    const velocityDensity =
+      VELOCITY_NOISE_M_PER_S ** 2 + (ACCELEROMETER_VIBRATION_NOISE_SQRT_S * forceRmsMPerS2) ** 2;
+    const velocityGapVariance = (gapForceMPerS2 ** 2 + forceRmsMPerS2 ** 2) * longestIntervalS ** 2;
+    this.filter.covariance.addVariance(
+      AIR_VELOCITY,
+      3,
+      velocityDensity * durationS + velocityGapVariance,
+    );
+  }
+
+  private addRandomWalks(durationS: number): void {
+    for (const { firstIndex, stateCount, noise } of RANDOM_WALKS) {
+      this.filter.covariance.addVariance(firstIndex, stateCount, noise * noise * durationS);
+    }
+  }
+}
