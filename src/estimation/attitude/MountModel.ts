@@ -1,4 +1,4 @@
-import type { mat3, quat, vec3, type ReadonlyVec3 } from 'gl-matrix';
+import { quat, vec3, type mat3, type ReadonlyVec3 } from 'gl-matrix';
 
 import { RADIANS_PER_DEGREE, wrapDegrees360 } from '../../utils/angles';
 import type { ScreenRotationDeg } from '../samples';
