@@ -1,0 +1,16 @@
+import type { AppServices } from '../services/appServices';
+
+/** Shows the system's prompts one after another. A refusal or an error skips to the next. */
+export async function requestPermissions({ location, sensors }: AppServices): Promise<void> {
+  const requests = [
+    async () => {
+      if ((await location.getAccess()) === 'undetermined') await location.requestAccess();
+    },
+    () => sensors.requestAccess(),
+  ];
+  for (const requestPermission of requests) {
+    await requestPermission().catch((error: unknown) => {
+      console.warn('Permission request failed', error);
+    });
+  }
+}
