@@ -1,6 +1,7 @@
 import type { AppServices } from '../services/appServices';
 import { combineSubscriptions, type Unsubscribe } from '../utils/EventChannel';
 import { createAirportRuntime } from './airportRuntime';
+import { connectLandscapeLock } from './connectLandscapeLock';
 import { connectSettings } from './connectSettings';
 import { createCoreRuntime } from './coreRuntime';
 import { createRecordingRuntime } from './recordingRuntime';
@@ -25,6 +26,7 @@ export function createAppRuntime(services: AppServices) {
     start(): Unsubscribe {
       return combineSubscriptions([
         connectSettings(core),
+        connectLandscapeLock(core),
         airports.start(),
         recordings.start(),
         () => core.flightSession.stop(),
