@@ -1,5 +1,7 @@
-/** The day on which the bundled airport table was exported from OurAirports. */
-export const AIRPORT_DATA_DATE = '2026-02-16';
+import metadata from './generated/metadata.json';
+
+/** The day on which the bundled airport table was exported from OurAirports, as YYYY-MM-DD. */
+export const AIRPORT_DATA_DATE = metadata.dataDate;
 
 export interface DataSource {
   /** What the app uses the data for. */

@@ -1,13 +1,91 @@
-import { magvar } from 'magvar';
+import { createStore } from 'zustand/vanilla';
+import { getAirportPosition, type Airport } from '../airports/airport';
+import type { AirportTable } from '../airports/AirportTable';
+import { getHeadingTrueDeg, type Ownship } from '../airports/guidance';
+import { loadAirportTable } from '../airports/loadAirportTable';
+import { restoreAirport } from '../airports/restoreAirport';
+import { findVariationDeg } from '../airports/variation';
+import type { FlightState } from '../estimation/flightState';
+import type { GeoPosition } from '../estimation/samples';
+import { i18n } from '../i18n';
+import { TrackLine } from '../map/TrackLine';
+import { createMapStore } from '../stores/mapStore';
 import type { Unsubscribe } from '../utils/EventChannel';
 import type { CoreRuntime } from './coreRuntime';
 
-export function createAirportRuntime({ flightSession }: CoreRuntime) {
+/** Passes every fix of a 1 Hz receiver, and limits the renders that a faster one causes. */
+const MINIMUM_OWNSHIP_INTERVAL_S = 0.7;
+
+export interface AirportState {
+  /** Null until it has loaded, a fraction of a second after the first screen. */
+  readonly table: AirportTable | null;
+  readonly selectedAirport: Airport | null;
+  /** Replaced about once a second. Null without a current fix. */
+  readonly ownship: Ownship | null;
+}
+
+export function createAirportRuntime(core: CoreRuntime) {
+  const { flightSession, settingsStore } = core;
+  const mapStore = createMapStore({
+    storage: core.services.keyValueStorage,
+    onWriteError: () => {
+      core.toastStore
+        .getState()
+        .showToast({ message: i18n.t('common.saveFailed'), isCaution: true });
+    },
+  });
+  const stateStore = createStore<AirportState>()(() => ({
+    table: null,
+    selectedAirport: null,
+    ownship: null,
+  }));
+  const trackLine = new TrackLine();
+  let ownshipTimestampS = -Infinity;
+
+  async function loadAirports(): Promise<void> {
+    const [table] = await Promise.all([loadAirportTable(), mapStore.load()]);
+    const code = settingsStore.getState().lastAirportCode;
+    const { lastAirportPosition } = mapStore.getState();
+    const selectedAirport = code === null ? null : restoreAirport(table, code, lastAirportPosition);
+    stateStore.setState({ table, selectedAirport });
+  }
+
+  function updateOwnship(flightState: FlightState): void {
+    const { position } = flightState.gps;
+    const { table, ownship } = stateStore.getState();
+    if (position === null) {
+      if (ownship !== null) stateStore.setState({ ownship: null });
+      return;
+    }
+    if (ownship !== null && isSamePosition(position, ownship.position)) return;
+    if (Math.abs(flightState.timestampS - ownshipTimestampS) < MINIMUM_OWNSHIP_INTERVAL_S) return;
+
+    ownshipTimestampS = flightState.timestampS;
+    const magneticVariationDeg = findVariationDeg(position, table);
+    flightSession.setMagneticVariation(magneticVariationDeg);
+    trackLine.addPosition(position);
+    const headingTrueDeg = getHeadingTrueDeg(flightState);
+    stateStore.setState({ ownship: { position, headingTrueDeg, magneticVariationDeg } });
+  }
+
   return {
-    start: (): Unsubscribe =>
-      flightSession.stateStore.subscribe(({ gps: { position } }, previousState) => {
-        if (!position || position.latitudeDeg === previousState.gps.position?.latitudeDeg) return;
-        flightSession.setMagneticVariation(magvar(position.latitudeDeg, position.longitudeDeg));
-      }),
+    stateStore,
+    mapStore,
+    trackLine,
+
+    selectAirport(airport: Airport | null): void {
+      stateStore.setState({ selectedAirport: airport });
+      mapStore.setState({ lastAirportPosition: airport && getAirportPosition(airport) });
+      settingsStore.setState({ lastAirportCode: airport && airport.ident });
+    },
+
+    start(): Unsubscribe {
+      void loadAirports();
+      return flightSession.stateStore.subscribe(updateOwnship);
+    },
   };
+}
+
+function isSamePosition(first: GeoPosition, second: GeoPosition): boolean {
+  return first.latitudeDeg === second.latitudeDeg && first.longitudeDeg === second.longitudeDeg;
 }
