@@ -1,16 +1,9 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  BackHandler,
-  KeyboardAvoidingView,
-  Platform,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAndroidBackButton } from '../hooks/useAndroidBackButton';
 import { useSheetPlacement } from '../hooks/useSheetPlacement';
 import { usePaletteStyles } from '../theme/PaletteContext';
 import type { Palette } from '../theme/palettes';
@@ -70,17 +63,6 @@ export function Sheet({ title, onClose, children }: SheetProps) {
       </Animated.View>
     </KeyboardAvoidingView>
   );
-}
-
-function useAndroidBackButton(onPress: () => void): void {
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onPress();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onPress]);
 }
 
 function buildStyles(palette: Palette) {

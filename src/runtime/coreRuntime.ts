@@ -19,6 +19,7 @@ export function createCoreRuntime(services: AppServices) {
   return {
     services,
     toastStore,
+    persistence,
     settingsStore: createSettingsStore(persistence),
     calibrationStore: createCalibrationStore(persistence),
     flightSession: new FlightSession(services),
