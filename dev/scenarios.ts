@@ -97,7 +97,7 @@ export const SCENARIOS = {
         { durationS: 20, rollDeg: 68, rollRateDegPerS: 10, pitchDeg: -24, speedKt: 140 },
         { durationS: 3, rollRateDegPerS: 30, pitchDeg: -24 },
         { durationS: 5 },
-        { durationS: 110, verticalSpeedFpm: 1000, turnRateDegPerS: 1, speedKt: 90 },
+        { durationS: 119, verticalSpeedFpm: 1000, turnRateDegPerS: 1, speedKt: 90 },
       ],
     },
   },
@@ -107,7 +107,7 @@ export const SCENARIOS = {
       maneuvers: [
         { durationS: 15, speedKt: 100 },
         { durationS: 15, rollDeg: -25, pitchDeg: 38, speedKt: 65, accelerationG: 0.15 },
-        { durationS: 90, verticalSpeedFpm: -750, speedKt: 100 },
+        { durationS: 100, verticalSpeedFpm: -750, speedKt: 100 },
       ],
     },
   },
