@@ -49,9 +49,8 @@ const AEROBATIC_SEQUENCE: readonly Maneuver[] = [
   { durationS: 20 },
   { durationS: 18, bodyRatesDegPerS: { pitch: 20 } },
   { durationS: 6 },
-  { durationS: 3, bodyRatesDegPerS: { roll: 60 } },
-  { durationS: 8, rollDeg: 180 },
-  { durationS: 3, bodyRatesDegPerS: { roll: 60 } },
+  { durationS: 11, rollDeg: 179, rollRateDegPerS: 60 },
+  { durationS: 3, rollDeg: 0, rollRateDegPerS: 60 },
   { durationS: 20, turnRateDegPerS: 6 },
 ];
 

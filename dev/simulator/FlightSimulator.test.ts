@@ -32,7 +32,7 @@ test.each([
   ['upright', 90, [1, 0, 0]],
   ['upright', 180, [0, -1, 0]],
   ['upright', 270, [-1, 0, 0]],
-])('a %s mount at rotation %i reads +1 g upward', (kind, screenRotationDeg, expectedG) => {
+])('the %s mount at rotation %i reads +1 g upward', (kind, screenRotationDeg, expectedG) => {
   const { accelerometer } = fly({ initialState: PARKED, mount: { kind, screenRotationDeg } }, 1);
   expectVectorCloseTo(accelerometer.at(-1), expectedG);
 });
@@ -92,6 +92,6 @@ test('the seed determines the samples', () => {
 });
 
 test.each(Object.keys(SCENARIOS))('scenario %s stays below 4 g', (name) => {
-  const { accelerometer } = fly(SCENARIOS[name].flight, 40);
+  const { accelerometer } = fly(SCENARIOS[name].flight, 80);
   expect(accelerometer.every(({ x, y, z }) => Math.hypot(x, y, z) < 4)).toBe(true);
 });
