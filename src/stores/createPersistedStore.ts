@@ -1,11 +1,16 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { NumberRange } from '../config/limits';
 import type { KeyValueStorage } from '../services/deviceServices';
+
+const WRITE_DEBOUNCE_MS = 500;
 
 export interface PersistedStore<State> extends StoreApi<State> {
   /** Reads the stored state. After a failed read the defaults remain. */
   load(): Promise<void>;
+  /** Changes the state at once, and writes it when the calls pause. For slider drags. */
+  setStateDebounced(changes: Partial<State>): void;
 }
 
 export interface PersistenceOptions {
@@ -24,6 +29,9 @@ export function createPersistedStore<State>(
   { storageKey, formatVersion, schema }: StoreDefinition<State>,
   { storage, onWriteError }: PersistenceOptions,
 ): PersistedStore<State> {
+  let isWriteDeferred = false;
+  let writeTimer: ReturnType<typeof setTimeout> | undefined;
+
   const store = createStore<State>()(
     persist(() => schema.parse({}), {
       name: storageKey,
@@ -31,7 +39,9 @@ export function createPersistedStore<State>(
       skipHydration: true,
       storage: createJSONStorage(() => ({
         getItem: (key) => storage.getItem(key),
-        setItem: (key, value) => storage.setItem(key, value).catch(onWriteError),
+        setItem: async (key, value) => {
+          if (!isWriteDeferred) await storage.setItem(key, value).catch(onWriteError);
+        },
         removeItem: (key) => storage.removeItem(key),
       })),
       // State of another version keeps every field that `schema` accepts.
@@ -39,5 +49,19 @@ export function createPersistedStore<State>(
       merge: (storedState, defaultState) => schema.safeParse(storedState).data ?? defaultState,
     }),
   );
-  return { ...store, load: async () => store.persist.rehydrate() };
+
+  function setStateDebounced(changes: Partial<State>): void {
+    isWriteDeferred = true;
+    store.setState(changes);
+    isWriteDeferred = false;
+    clearTimeout(writeTimer);
+    // The persist middleware writes the whole state on every `setState` call.
+    writeTimer = setTimeout(() => store.setState({}), WRITE_DEBOUNCE_MS);
+  }
+
+  return { ...store, load: async () => store.persist.rehydrate(), setStateDebounced };
+}
+
+export function createRangeSchema({ minimum, maximum }: NumberRange): z.ZodNumber {
+  return z.number().min(minimum).max(maximum);
 }

@@ -1,6 +1,11 @@
 import { z } from 'zod';
+import { QNH_RANGE_HPA, WIND_SPEED_RANGE_KT } from '../config/limits';
 import { STANDARD_PRESSURE_HPA } from '../utils/units';
-import { createPersistedStore, type PersistenceOptions } from './createPersistedStore';
+import {
+  createPersistedStore,
+  createRangeSchema,
+  type PersistenceOptions,
+} from './createPersistedStore';
 
 const settingsSchema = z.object({
   colorMode: z.enum(['day', 'night', 'nvc']).catch('day'),
@@ -9,11 +14,11 @@ const settingsSchema = z.object({
   headingSource: z.enum(['gps', 'magnetometer']).catch('gps'),
   clockMode: z.enum(['local', 'utc']).catch('utc'),
   altSource: z.enum(['gps', 'baro']).catch('gps'),
-  qnhHpa: z.number().min(900).max(1080).catch(STANDARD_PRESSURE_HPA),
+  qnhHpa: createRangeSchema(QNH_RANGE_HPA).catch(STANDARD_PRESSURE_HPA),
   pressureUnit: z.enum(['hpa', 'inhg']).catch('hpa'),
   windFromDeg: z.int().min(0).max(359).catch(0),
   /** In knots, whatever `units` is. */
-  windSpeed: z.number().min(0).max(99).catch(0),
+  windSpeed: createRangeSchema(WIND_SPEED_RANGE_KT).catch(0),
   rollPointer: z.enum(['sky', 'ground']).catch('sky'),
   audioEnabled: z.boolean().catch(true),
   mapMode: z.enum(['northUp', 'headingUp']).catch('northUp'),

@@ -1,0 +1,43 @@
+import { format, parseISO } from 'date-fns';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AIRPORT_DATA_DATE, DATA_SOURCES } from '../../airports/dataSources';
+import { AppText } from '../AppText';
+import { Card } from '../Card';
+
+const CREDITS = [
+  ...DATA_SOURCES,
+  { id: 'fonts', credit: 'Barlow and Fredoka', license: 'SIL OFL 1.1' },
+  { id: 'icons', credit: 'Ionicons', license: 'MIT' },
+] as const;
+
+/** The source, licence and date of the bundled data and artwork. */
+export function CreditList() {
+  const { t } = useTranslation();
+  const dateTexts: Partial<Record<(typeof CREDITS)[number]['id'], string>> = {
+    airports: t('settings.about.dataDate', {
+      date: format(parseISO(AIRPORT_DATA_DATE), 'd MMMM yyyy'),
+    }),
+    magneticModel: t('settings.about.magneticModelValidity'),
+  };
+  return CREDITS.map(({ id, credit, license }) => (
+    <Card key={id} style={styles.card}>
+      <View style={styles.titleRow}>
+        <AppText>{t(`settings.about.sources.${id}`)}</AppText>
+        {dateTexts[id] !== undefined && <AppText variant="caption">{dateTexts[id]}</AppText>}
+      </View>
+      <AppText variant="caption" color="textSecondary">{`${credit} · ${license}`}</AppText>
+    </Card>
+  ));
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: 9 },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: 12,
+  },
+});
