@@ -6,8 +6,9 @@ import type {
 } from '../../src/services/recordingServices';
 
 const CAPTURE_DIRECTORY = 'ExpoAudio';
-/** Stands in for one second of 64 kbit/s audio. */
-const AUDIO_SECOND = '~'.repeat(8000);
+/** 64 kbit/s. */
+export const AUDIO_BYTES_PER_SECOND = 8000;
+const AUDIO_SECOND = '~'.repeat(AUDIO_BYTES_PER_SECOND);
 
 /** Writes placeholder bytes at the real rate, to a directory of its own as expo-audio does. */
 export class FakeAudioRecorder implements AudioRecorder {

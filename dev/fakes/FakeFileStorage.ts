@@ -27,6 +27,10 @@ export class FakeFileStorage implements FileStorage {
     return `${this.rootUri}/${path}`;
   }
 
+  exists(path: string): boolean {
+    return this.files.has(path) || this.directories.has(path);
+  }
+
   getFileSize(path: string): number | null {
     return this.files.get(path)?.reduce((sum, chunk) => sum + chunk.length, 0) ?? null;
   }
@@ -67,7 +71,7 @@ export class FakeFileStorage implements FileStorage {
     this.assertWritable(destinationPath);
     const movedPaths = this.listTree(sourcePath);
     if (movedPaths.length === 0) throw new Error(`Source "${sourcePath}" does not exist`);
-    if (this.listTree(destinationPath).length > 0) {
+    if (this.exists(destinationPath)) {
       throw new Error(`Destination "${destinationPath}" exists`);
     }
     for (const path of movedPaths) {

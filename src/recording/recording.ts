@@ -30,3 +30,8 @@ export type Recording = Readonly<z.infer<typeof recordingSchema>>;
 export function getDurationMs({ startedAt, endedAt }: Recording): number | null {
   return endedAt === null ? null : Date.parse(endedAt) - Date.parse(startedAt);
 }
+
+export interface RecordingIndex {
+  /** Newest first. */
+  readonly recordings: readonly Recording[];
+}

@@ -12,6 +12,8 @@ export interface DirectoryEntry {
 export interface FileStorage {
   /** The URI for sharing and playback. Never store it. */
   getUri(path: string): string;
+  /** True for a file or a directory. */
+  exists(path: string): boolean;
   /** Returns null if no file exists at `path`. */
   getFileSize(path: string): number | null;
   /** Returns no entries if the directory does not exist. The root's path is the empty string. */

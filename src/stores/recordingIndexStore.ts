@@ -1,11 +1,6 @@
 import { z } from 'zod';
-import { recordingSchema, type Recording } from '../recording/recording';
+import { recordingSchema, type RecordingIndex } from '../recording/recording';
 import { createPersistedStore, type PersistenceOptions } from './createPersistedStore';
-
-export interface RecordingIndex {
-  /** Newest first. */
-  readonly recordings: readonly Recording[];
-}
 
 // The index only caches what the files hold, so an invalid entry is dropped and then rebuilt.
 const recordingIndexSchema: z.ZodType<RecordingIndex> = z.object({

@@ -50,6 +50,10 @@ export function parseStartTime(fileName: string): string | null {
   return Number.isNaN(startTime.getTime()) ? null : startTime.toISOString();
 }
 
+export function isFileOfRecording(fileName: string, startedAt: string): boolean {
+  return fileName.startsWith(formatStartTime(startedAt)) && RECORDING_FILE_NAME.test(fileName);
+}
+
 export function isAudioFileName(fileName: string): boolean {
   return /\.(aac|caf)$/.test(fileName);
 }

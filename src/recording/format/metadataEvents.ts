@@ -2,6 +2,8 @@ import { z } from 'zod';
 import { stopReasonSchema } from '../recording';
 
 export const FORMAT_VERSION = 1;
+/** One year. A larger `t` is the result of an edit, and can exceed the range of `Date`. */
+export const MAXIMUM_ELAPSED_MS = 365 * 24 * 3600 * 1000;
 
 const recordedSettingsSchema = z.object({
   units: z.enum(['ft_kt', 'ft_mph', 'm_kmh']),
@@ -17,7 +19,7 @@ const recordedSettingsSchema = z.object({
   pitchZeroDeg: z.number(),
   rollOffsetDeg: z.number(),
   magHeadingOffsetDeg: z.number(),
-  /** East-positive. */
+  /** East-positive, in whole degrees. */
   magVarDeg: z.number().nullable(),
 });
 
@@ -25,7 +27,11 @@ const recordedSettingsSchema = z.object({
 export type RecordedSettings = Readonly<z.infer<typeof recordedSettingsSchema>>;
 
 /** Milliseconds since the start, as in the data file. */
-const t = z.number().nonnegative();
+const t = z.number().min(0).max(MAXIMUM_ELAPSED_MS);
+
+// The user can edit the file, so a path in it must not lead to any other file.
+const fileName = z.string().regex(/^[^/\\]+\.(aac|caf)$/);
+const capturePath = z.string().regex(/^\w+\/recording-[\w-]+\.(aac|caf)$/);
 
 const metadataEventSchema = z.discriminatedUnion('type', [
   z.object({
@@ -43,8 +49,8 @@ const metadataEventSchema = z.discriminatedUnion('type', [
     reason: z.string().nullable(),
   }),
   z.object({ type: z.literal('peakG'), peakG: z.number() }),
-  z.object({ type: z.literal('audioStart'), t, fileName: z.string(), capturePath: z.string() }),
-  z.object({ type: z.literal('audioEnd'), t, fileName: z.string() }),
+  z.object({ type: z.literal('audioStart'), t, fileName, capturePath }),
+  z.object({ type: z.literal('audioEnd'), t, fileName }),
   z.object({
     type: z.literal('end'),
     t,

@@ -1,7 +1,14 @@
 import type { FileStorage } from '../../services/recordingServices';
 import type { Recording } from '../recording';
 import { getDirectoryPath, getMetadataFileName } from './fileNames';
-import { parseEventLines, type MetadataEvent, type MetadataEventOf } from './metadataEvents';
+import {
+  formatEventLines,
+  parseEventLines,
+  type MetadataEvent,
+  type MetadataEventOf,
+} from './metadataEvents';
+
+const NEWLINE_BYTE = 0x0a;
 
 export interface AudioSegment {
   /** Relative to the documents directory. */
@@ -48,6 +55,18 @@ export function readMetadataEvents(
 ): MetadataEvent[] {
   const filePath = `${directoryPath}/${getMetadataFileName(startedAt)}`;
   return files.getFileSize(filePath) === null ? [] : parseEventLines(files.readText(filePath));
+}
+
+export function appendMetadataEvents(
+  files: FileStorage,
+  { dataFilePath, startedAt }: Recording,
+  events: readonly MetadataEvent[],
+): void {
+  const filePath = `${getDirectoryPath(dataFilePath)}/${getMetadataFileName(startedAt)}`;
+  const sizeBytes = files.getFileSize(filePath) ?? 0;
+  const isLastLineIncomplete =
+    sizeBytes > 0 && files.readBytes(filePath, sizeBytes - 1, 1)[0] !== NEWLINE_BYTE;
+  files.appendText(filePath, (isLastLineIncomplete ? '\n' : '') + formatEventLines(events));
 }
 
 export function selectEvents<Type extends MetadataEvent['type']>(

@@ -5,11 +5,22 @@ import {
   IOSOutputFormat,
   requestRecordingPermissionsAsync,
   setAudioModeAsync,
+  type AudioMode,
   type RecordingOptions,
 } from 'expo-audio';
 import { Platform } from 'react-native';
 import type { PermissionStatus } from '../deviceServices';
 import type { AudioCapture, AudioRecorder } from '../recordingServices';
+
+/**
+ * Playback sets the same mode, because iOS stops a capture when `allowsRecording` is omitted.
+ * Mixing keeps the alerts of other cockpit apps audible.
+ */
+export const AUDIO_MODE: Partial<AudioMode> = {
+  allowsRecording: true,
+  playsInSilentMode: true,
+  interruptionMode: 'mixWithOthers',
+};
 
 /** AAC in ADTS frames has no index, so it stays playable if the app is killed. */
 const ADTS_OPTIONS: RecordingOptions = {
@@ -48,12 +59,7 @@ export class ExpoAudioRecorder implements AudioRecorder {
   }
 
   async prepareCapture(): Promise<AudioCapture> {
-    // Mixing keeps the alerts of other cockpit apps audible.
-    await setAudioModeAsync({
-      allowsRecording: true,
-      playsInSilentMode: true,
-      interruptionMode: 'mixWithOthers',
-    });
+    await setAudioModeAsync(AUDIO_MODE);
     try {
       return await prepareCaptureWith(ADTS_OPTIONS);
     } catch (error) {

@@ -8,6 +8,10 @@ export class ExpoFileStorage implements FileStorage {
     return this.getFile(path).uri;
   }
 
+  exists(path: string): boolean {
+    return this.findEntry(path) !== null;
+  }
+
   getFileSize(path: string): number | null {
     const file = this.getFile(path);
     return file.exists ? file.size : null;
@@ -49,7 +53,7 @@ export class ExpoFileStorage implements FileStorage {
 
   move(sourcePath: string, destinationPath: string): void {
     // `moveSync` would move a directory into an existing destination instead of failing.
-    if (this.findEntry(destinationPath) !== null) {
+    if (this.exists(destinationPath)) {
       throw new Error(`destinationPath "${destinationPath}" exists`);
     }
     const source = this.findEntry(sourcePath);
