@@ -12,7 +12,7 @@ export type AppRuntime = ReturnType<typeof createAppRuntime>;
 export function createAppRuntime(services: AppServices) {
   const core = createCoreRuntime(services);
   const airports = createAirportRuntime(core);
-  const recordings = createRecordingRuntime(core);
+  const recordings = createRecordingRuntime(core, airports);
   return {
     ...core,
     airports,
