@@ -1,3 +1,4 @@
+import { shallow } from 'zustand/shallow';
 import { createStore } from 'zustand/vanilla';
 import { getAirportPosition, type Airport } from '../airports/airport';
 import type { AirportTable } from '../airports/AirportTable';
@@ -6,14 +7,12 @@ import { loadAirportTable } from '../airports/loadAirportTable';
 import { restoreAirport } from '../airports/restoreAirport';
 import { findVariationDeg } from '../airports/variation';
 import type { FlightState } from '../estimation/flightState';
-import type { GeoPosition } from '../estimation/samples';
-import { i18n } from '../i18n';
 import { TrackLine } from '../map/TrackLine';
 import { createMapStore } from '../stores/mapStore';
 import type { Unsubscribe } from '../utils/EventChannel';
 import type { CoreRuntime } from './coreRuntime';
 
-/** Passes every fix of a 1 Hz receiver, and limits the renders that a faster one causes. */
+/** Passes every fix of a 1 Hz receiver, and limits the renders that the compass would cause. */
 const MINIMUM_OWNSHIP_INTERVAL_S = 0.7;
 
 export interface AirportState {
@@ -24,16 +23,8 @@ export interface AirportState {
   readonly ownship: Ownship | null;
 }
 
-export function createAirportRuntime(core: CoreRuntime) {
-  const { flightSession, settingsStore } = core;
-  const mapStore = createMapStore({
-    storage: core.services.keyValueStorage,
-    onWriteError: () => {
-      core.toastStore
-        .getState()
-        .showToast({ message: i18n.t('common.saveFailed'), isCaution: true });
-    },
-  });
+export function createAirportRuntime({ flightSession, settingsStore, persistence }: CoreRuntime) {
+  const mapStore = createMapStore(persistence);
   const stateStore = createStore<AirportState>()(() => ({
     table: null,
     selectedAirport: null,
@@ -57,14 +48,14 @@ export function createAirportRuntime(core: CoreRuntime) {
       if (ownship !== null) stateStore.setState({ ownship: null });
       return;
     }
-    if (ownship !== null && isSamePosition(position, ownship.position)) return;
     if (Math.abs(flightState.timestampS - ownshipTimestampS) < MINIMUM_OWNSHIP_INTERVAL_S) return;
+    const headingTrueDeg = getHeadingTrueDeg(flightState);
+    if (ownship?.headingTrueDeg === headingTrueDeg && shallow(position, ownship.position)) return;
 
     ownshipTimestampS = flightState.timestampS;
     const magneticVariationDeg = findVariationDeg(position, table);
     flightSession.setMagneticVariation(magneticVariationDeg);
     trackLine.addPosition(position);
-    const headingTrueDeg = getHeadingTrueDeg(flightState);
     stateStore.setState({ ownship: { position, headingTrueDeg, magneticVariationDeg } });
   }
 
@@ -84,8 +75,4 @@ export function createAirportRuntime(core: CoreRuntime) {
       return flightSession.stateStore.subscribe(updateOwnship);
     },
   };
-}
-
-function isSamePosition(first: GeoPosition, second: GeoPosition): boolean {
-  return first.latitudeDeg === second.latitudeDeg && first.longitudeDeg === second.longitudeDeg;
 }

@@ -1,1 +1,50 @@
-export const airports = {} as const;
+export const airports = {
+  title: 'Airports',
+  bearingAndDistance: 'BRG {{bearing}} DIST {{distance}}',
+  elevation: 'Elev {{elevation}}',
+  runway: 'Rwy {{length}}',
+  seaplaneBase: 'Seaplane base',
+  clear: 'Clear {{ident}}',
+  dataCredit: 'Data from OurAirports (ODbL), {{date}}. For reference only.',
+  chip: {
+    nearest: 'Nearest airport',
+    label: 'Airport {{ident}}, {{name}}, bearing {{bearing}}, distance {{distance}}',
+  },
+  code: {
+    label: 'Airport code',
+    placeholder: 'Code',
+    noSelection: { title: 'No airport selected', detail: 'Tap Code to enter one' },
+    incomplete: { title: 'Enter a code', detail: 'ICAO, local or IATA' },
+    invalid: { title: 'Not an airport code', detail: 'Use 3–4 letters or digits' },
+    notFound: { title: 'Airport not found', detail: 'Check the code' },
+  },
+  keypad: {
+    label: 'Airport code keypad',
+    letters: 'ABC',
+    digits: '123',
+    backspace: 'Delete character',
+    close: 'Close keypad',
+    submit: 'Go',
+  },
+  nearest: {
+    title: { magnetic: 'Nearest · magnetic bearings', true: 'Nearest · true bearings' },
+    loading: 'Loading airports…',
+  },
+  noPosition: {
+    title: 'No GPS position',
+    nearestMessage: 'The nearest airports appear with the next fix. You can still enter a code.',
+    mapMessage: 'Your position appears with the next fix.',
+    accessMessage: 'Turn on precise location for Levelwing in the system settings.',
+  },
+  map: {
+    label: 'Map',
+    mode: 'Map orientation',
+    northUp: 'North-up',
+    headingUp: 'Heading-up',
+    north: 'N',
+    zoomIn: 'Zoom in',
+    zoomOut: 'Zoom out',
+    loading: 'Loading the map…',
+    failed: 'Restarting the map…',
+  },
+} as const;
