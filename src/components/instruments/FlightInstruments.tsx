@@ -52,6 +52,10 @@ export function FlightInstruments({
   const speedSymbol = t(`common.units.${speedUnit.id}`);
   const altitudeSymbol = t(`common.units.${altitudeUnit.id}`);
   const { width, height, scale } = layout;
+  const headingTags = [
+    headingSource && t(`panel.tags.heading.${headingSource}`),
+    headingReference && t(`panel.tags.reference.${headingReference}`),
+  ].filter((tag) => tag !== undefined);
 
   return (
     <View style={[styles.frame, { width, height, backgroundColor: palette.background }]}>
@@ -89,8 +93,7 @@ export function FlightInstruments({
       <SlipIndicator readings={readings} rect={layout.slipIndicator} scale={scale} />
       <HeadingTape
         readings={readings}
-        sourceTag={headingSource && t(`panel.tags.heading.${headingSource}`)}
-        referenceTag={headingReference && t(`panel.tags.reference.${headingReference}`)}
+        tags={headingTags}
         label={t(`panel.labels.heading.${headingSource ?? 'magnetometer'}`)}
         rect={layout.headingTape}
         scale={scale}

@@ -8,7 +8,6 @@ import { RADII } from '../../theme/tokens';
 import { formatDirection, wrapDegrees360 } from '../../utils/angles';
 import { InstrumentFace } from './InstrumentFace';
 import type { Rect } from './instrumentLayout';
-import { buildRectStyle } from './instrumentStyles';
 import { InstrumentText } from './InstrumentText';
 import { POSITION_RESOLUTION, useReading, type ReadingsSource } from './readings';
 import { Readout } from './Readout';
@@ -21,15 +20,15 @@ const STANDARD_TURN_RATE_DEG_PER_S = 3;
 /** Sizes at `scale` 1. */
 const TURN_RATE_HEIGHT = 9;
 const TICK_LENGTH = 9;
-export const HEADING_READOUT_WIDTH = 60;
+const DIGITS_WIDTH = 56;
+const TAGS_WIDTH = 32;
+export const HEADING_READOUT_WIDTH = DIGITS_WIDTH + TAGS_WIDTH;
 const LABEL_WIDTH = 30;
 
 export interface HeadingTapeProps {
   readings: ReadingsSource;
-  /** "TRK" or "HDG". */
-  sourceTag?: string;
-  /** "MAG" or "TRUE". */
-  referenceTag?: string;
+  /** The source and the reference, such as "TRK" and "MAG". */
+  tags: readonly string[];
   /** The readout's accessible name. */
   label: string;
   rect: Rect;
@@ -38,7 +37,7 @@ export interface HeadingTapeProps {
 
 /** The heading tape, under a turn-rate bar that ends at the heading expected after 6 s. */
 export function HeadingTape(props: HeadingTapeProps) {
-  const { readings, rect, scale } = props;
+  const { readings, tags, rect, scale } = props;
   const { t } = useTranslation();
   const unknownText = t('common.unknownValue');
   const cardinalLetters: string = t('panel.cardinalLetters');
@@ -69,8 +68,9 @@ export function HeadingTape(props: HeadingTapeProps) {
     width: rowWidth * scale,
     height: height - rowTop,
   });
+  const readoutWidth = tags.length > 0 ? HEADING_READOUT_WIDTH : DIGITS_WIDTH;
   const edgeMargin = 6 * scale;
-  const maximumOffset = centerX - (LABEL_WIDTH / 2 + 2) * scale;
+  const maximumOffset = centerX - (LABEL_WIDTH / 2) * scale;
 
   return (
     <InstrumentFace rect={rect} borderRadius={RADII.tile * scale}>
@@ -98,7 +98,7 @@ export function HeadingTape(props: HeadingTapeProps) {
         labelRect={buildRowRect(LABEL_WIDTH)}
         minimumOffset={-maximumOffset}
         maximumOffset={maximumOffset}
-        readoutOffset={((HEADING_READOUT_WIDTH + LABEL_WIDTH) / 2 - 2) * scale}
+        readoutOffset={((readoutWidth + LABEL_WIDTH) / 2 - 3) * scale}
         fontSize={15 * scale}
         textAlign="center"
         formatLabel={formatLabel}
@@ -107,41 +107,21 @@ export function HeadingTape(props: HeadingTapeProps) {
         testID="heading-readout"
         text={text}
         label={props.label}
-        rect={buildRowRect(HEADING_READOUT_WIDTH)}
+        rect={buildRowRect(readoutWidth)}
         pointerEdge="top"
         fontSize={24 * scale}
+        digitsWidth={DIGITS_WIDTH * scale}
         scale={scale}
-      />
-      <HeadingTag testID="heading-source" text={props.sourceTag} left={edgeMargin} scale={scale} />
-      <HeadingTag
-        testID="heading-reference"
-        text={props.referenceTag}
-        left={width - edgeMargin - TAG_WIDTH * scale}
-        scale={scale}
-      />
+      >
+        <View testID="heading-tags" style={styles.tags}>
+          {tags.map((tag) => (
+            <InstrumentText key={tag} fontSize={11 * scale} style={{ lineHeight: 12 * scale }}>
+              {tag}
+            </InstrumentText>
+          ))}
+        </View>
+      </Readout>
     </InstrumentFace>
-  );
-}
-
-const TAG_WIDTH = 42;
-
-interface HeadingTagProps {
-  text: string | undefined;
-  left: number;
-  scale: number;
-  testID: string;
-}
-
-function HeadingTag({ text, left, scale, testID }: HeadingTagProps) {
-  const palette = usePalette();
-  if (text === undefined) return null;
-  const rect = { left, top: -20 * scale, width: TAG_WIDTH * scale, height: 18 * scale };
-  return (
-    <View style={[buildRectStyle(rect), styles.tag, { backgroundColor: palette.background }]}>
-      <InstrumentText testID={testID} fontSize={12 * scale}>
-        {text}
-      </InstrumentText>
-    </View>
   );
 }
 
@@ -182,5 +162,5 @@ function TurnRateBar({ readings, width, pointsPerDeg, scale }: TurnRateBarProps)
 }
 
 const styles = StyleSheet.create({
-  tag: { alignItems: 'center', justifyContent: 'center', borderRadius: RADII.pill },
+  tags: { flex: 1, justifyContent: 'center' },
 });

@@ -78,7 +78,7 @@ function RungLine({ role, ...props }: PitchRungProps & { role: RungRole }) {
     </InstrumentText>
   );
   return (
-    <Animated.View style={rungStyles}>
+    <Animated.View testID={`pitch-rung-${angleDeg}`} style={rungStyles}>
       {label}
       <Svg
         width={drawnWidth * scale}

@@ -1,4 +1,5 @@
-import { View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { DerivedValue } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 import { usePalette } from '../../theme/PaletteContext';
@@ -15,10 +16,23 @@ export interface ReadoutProps {
   fontSize: number;
   scale: number;
   testID: string;
+  /** Default: the width of the box. `children` fill the rest. */
+  digitsWidth?: number;
+  children?: ReactNode;
 }
 
 /** The boxed digits of a tape, with a pointer toward its ticks. */
-export function Readout({ text, label, rect, pointerEdge, fontSize, scale, testID }: ReadoutProps) {
+export function Readout(props: ReadoutProps) {
+  const {
+    text,
+    label,
+    rect,
+    pointerEdge,
+    fontSize,
+    scale,
+    testID,
+    digitsWidth = rect.width,
+  } = props;
   const palette = usePalette();
   const { width, height } = rect;
   const pointerLength = 7 * scale;
@@ -30,7 +44,7 @@ export function Readout({ text, label, rect, pointerEdge, fontSize, scale, testI
     height: height + 2 * margin,
   };
   return (
-    <View style={buildRectStyle(rect)}>
+    <View style={[buildRectStyle(rect), styles.box]}>
       <View style={buildRectStyle(canvas)}>
         <Svg
           width={canvas.width}
@@ -51,8 +65,9 @@ export function Readout({ text, label, rect, pointerEdge, fontSize, scale, testI
         label={label}
         fontSize={fontSize}
         testID={testID}
-        style={buildRectStyle({ left: 0, top: 0, width, height })}
+        style={{ width: digitsWidth, height }}
       />
+      {props.children}
     </View>
   );
 }
@@ -75,3 +90,7 @@ function buildOutlinePath(
     `H${size}Q0 ${height} 0 ${height - size}${getPointer('left')}V${size}Q0 0 ${size} 0z`
   );
 }
+
+const styles = StyleSheet.create({
+  box: { flexDirection: 'row' },
+});

@@ -41,7 +41,7 @@ export interface InstrumentLayout {
 }
 
 const NO_INSETS: EdgeInsets = { top: 0, right: 0, bottom: 0, left: 0 };
-const COMPACT_WIDTH_LIMIT = 600;
+const COMPACT_WIDTH_LIMIT = 580;
 /** Frame sizes at which `scale` is 1. */
 const REFERENCE_SIZE = { width: 667, compactWidth: 450, height: 375 };
 const MAXIMUM_SCALE = 1.5;

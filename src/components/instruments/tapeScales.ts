@@ -39,7 +39,7 @@ export const VERTICAL_SPEED_SCALES: Record<UnitSet['verticalSpeed']['id'], Verti
   mps: { fullScale: 10, labels: ['5', '10'], readoutStep: 0.1, fractionDigitCount: 1 },
 };
 
-export const HEADING_GRADUATION: TapeGraduation = { visibleRange: 60, labelStep: 10, tickStep: 5 };
+export const HEADING_GRADUATION: TapeGraduation = { visibleRange: 70, labelStep: 10, tickStep: 5 };
 
 /** A trend bar ends at the value expected after this time. */
 export const TREND_DURATION_S = 6;

@@ -1,0 +1,39 @@
+import { StyleSheet, View } from 'react-native';
+import { AirportChip } from '../airports/AirportChip';
+import { ErrorBoundary } from '../ErrorBoundary';
+import { getRight, type InstrumentLayout } from '../instruments/instrumentLayout';
+import { buildRectStyle } from '../instruments/instrumentStyles';
+import { Clock } from './Clock';
+
+export interface PanelFooterProps {
+  layout: InstrumentLayout;
+  hasAirportChip: boolean;
+  onSelectAirport: () => void;
+}
+
+/** The clock and the airport chip, on either side of the heading tape. */
+export function PanelFooter({ layout, hasAirportChip, onSelectAirport }: PanelFooterProps) {
+  const { content, headingTape, isCompact, scale } = layout;
+  const chipLeft = getRight(headingTape) + 6 * scale;
+  const clockArea = { ...headingTape, left: content.left, width: headingTape.left - content.left };
+  const chipArea = { ...headingTape, left: chipLeft, width: getRight(content) - chipLeft };
+  return (
+    <>
+      <View style={[buildRectStyle(clockArea), styles.area]}>
+        <Clock scale={scale} width={isCompact ? layout.speedTape.width : undefined} />
+      </View>
+      {hasAirportChip && (
+        <View style={[buildRectStyle(chipArea), styles.area, styles.chipArea]}>
+          <ErrorBoundary renderFallback={() => null}>
+            <AirportChip onPress={onSelectAirport} />
+          </ErrorBoundary>
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  area: { flexDirection: 'row', pointerEvents: 'box-none' },
+  chipArea: { alignItems: 'center', justifyContent: 'flex-end' },
+});
