@@ -42,7 +42,7 @@ export function PanelScreen() {
     <View style={styles.fill}>
       <InstrumentPanel
         frame={frame}
-        hasAirportChip={!hasMap && sheetName === null}
+        hasAirportChip={sheetName === null}
         onOpenSheet={setSheetName}
       />
       {hasMap && (

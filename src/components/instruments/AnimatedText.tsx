@@ -45,5 +45,12 @@ export function AnimatedText({
 }
 
 const styles = StyleSheet.create({
-  input: { padding: 0, textAlign: 'center', verticalAlign: 'middle', pointerEvents: 'none' },
+  input: {
+    // Keeps the text above earlier, absolutely positioned siblings on every platform.
+    position: 'relative',
+    padding: 0,
+    textAlign: 'center',
+    verticalAlign: 'middle',
+    pointerEvents: 'none',
+  },
 });

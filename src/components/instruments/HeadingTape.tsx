@@ -145,7 +145,7 @@ function TurnRateBar({ readings, width, pointsPerDeg, scale }: TurnRateBarProps)
     .join('');
   return (
     <>
-      <Svg width={width} height={height}>
+      <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
         <Path d={markPath} stroke={palette.textSecondary} strokeWidth={2.5 * scale} />
       </Svg>
       <TrendBar

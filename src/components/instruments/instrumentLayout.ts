@@ -98,8 +98,8 @@ export function computeInstrumentLayout(frame: InstrumentFrame): InstrumentLayou
     height: rectHeight,
   });
   const headingWidth = isCompact
-    ? innerRight - innerLeft - 12 * scale
-    : Math.min(content.width * 0.41, 340 * scale);
+    ? Math.min(innerRight - innerLeft - 12 * scale, 270 * scale)
+    : Math.min(content.width * 0.44, 350 * scale);
   const slipIndicator = centerHorizontally(104 * scale, headingTop - 24 * scale, 20 * scale);
 
   const flagColumnWidth = isCompact ? 0 : (FLAG_COLUMN_WIDTH + 6) * scale;

@@ -1,4 +1,3 @@
-import { utc } from '@date-fns/utc';
 import { format } from 'date-fns/format';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -19,7 +18,8 @@ export function Clock({ scale, width }: ClockProps) {
   const { t } = useTranslation();
   const palette = usePalette();
   const clockMode = useSettings((settings) => settings.clockMode);
-  const time = format(useCurrentSecond(), 'HH:mm:ss', clockMode === 'utc' ? { in: utc } : {});
+  const now = useCurrentSecond();
+  const time = clockMode === 'utc' ? now.toISOString().slice(11, 19) : format(now, 'HH:mm:ss');
   const isNarrow = width !== undefined;
   const wideStyle = [styles.wideClock, { gap: 7 * scale, paddingHorizontal: 13 * scale }];
   return (

@@ -5,6 +5,7 @@ import { useCalibration, useFlightState } from '../../hooks/useRuntime';
 import { resolveTrims } from '../../stores/calibrationStore';
 import { usePalette } from '../../theme/PaletteContext';
 import { RADII } from '../../theme/tokens';
+import { formatSignedAngle } from '../../utils/formatSignedAngle';
 import { Icon } from '../Icon';
 import { buildBackdropStyle } from '../instruments/instrumentStyles';
 import { InstrumentText } from '../instruments/InstrumentText';
@@ -46,7 +47,7 @@ export function MountCues({ scale }: MountCuesProps) {
         .map(({ name, angleDeg }) => (
           <Cue key={name} caption={t(`panel.cues.${name}`)} scale={scale}>
             <InstrumentText testID={`${name}-trim`} fontSize={12 * scale}>
-              {`${angleDeg > 0 ? '+' : '−'}${Number(Math.abs(angleDeg).toFixed(1))}°`}
+              {formatSignedAngle(angleDeg, name === 'heading' ? 0 : 1)}
             </InstrumentText>
           </Cue>
         ))}

@@ -1,0 +1,57 @@
+import { captureState } from '../support/captureState';
+import { advanceTime, openPanel } from '../support/preview';
+
+const SMALL_SIZES = ['smallPhone', 'splitScreen'];
+const TRIMS = { pitchZeroDeg: 2.5, rollOffsetDeg: -1.2, magHeadingOffsetDeg: 4 };
+
+/** `durationS` counts from the end of alignment. Without `sizeNames` every size is captured. */
+const PANEL_STATES = {
+  climbingTurn: { durationS: 14, settings: { lastAirportCode: 'KPAO' } },
+  everyCue: {
+    durationS: 14,
+    settings: {
+      altSource: 'baro',
+      pressureUnit: 'inhg',
+      windFromDeg: 270,
+      windSpeed: 12,
+      rollPointer: 'ground',
+      headingSource: 'magnetometer',
+      headingRef: 'true',
+      clockMode: 'local',
+    },
+    calibration: TRIMS,
+    scenario: 'charging',
+  },
+  metric: { durationS: 14, settings: { units: 'm_kmh' }, scenario: 'lowBattery' },
+  gpsLost: { durationS: 12, scenario: 'gpsLost' },
+  locationDenied: { durationS: 1, scenario: 'locationDenied', calibration: TRIMS },
+  attitudeFailed: { durationS: 6, scenario: 'gyroStopped' },
+  spiralDive: { durationS: 18, scenario: 'spiralDive' },
+  noseHigh: { durationS: 16, scenario: 'noseHighUpset', sizeNames: SMALL_SIZES },
+  vertical: { durationS: 13.2, scenario: 'aerobatics', sizeNames: SMALL_SIZES },
+  inverted: { durationS: 40, scenario: 'aerobatics', sizeNames: SMALL_SIZES },
+  highAltitude: { durationS: 2, scenario: 'pressurizedCabin', sizeNames: SMALL_SIZES },
+  cabinAltitude: {
+    durationS: 2,
+    scenario: 'pressurizedCabin',
+    settings: { altSource: 'baro' },
+    sizeNames: SMALL_SIZES,
+  },
+  belowSeaLevel: { durationS: 2, scenario: 'belowSeaLevel', sizeNames: SMALL_SIZES },
+  flatMount: { durationS: 10, scenario: 'tableRoll', sizeNames: SMALL_SIZES },
+  pitchZeroHint: { durationS: 2, scenario: 'untrimmedMountParked', sizeNames: SMALL_SIZES },
+  pitchZeroFlag: { durationS: 25, scenario: 'untrimmedMount', sizeNames: SMALL_SIZES },
+};
+
+for (const [stateName, { durationS, sizeNames, settings, ...options }] of Object.entries(
+  PANEL_STATES,
+)) {
+  captureState(
+    `panel-${stateName}`,
+    async (page, colorMode) => {
+      await openPanel(page, { ...options, settings: { ...settings, colorMode } });
+      await advanceTime(page, durationS);
+    },
+    sizeNames,
+  );
+}
