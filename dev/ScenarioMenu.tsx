@@ -29,7 +29,7 @@ export function ScenarioMenu({ selectedName, errorMessage, onSelect }: ScenarioM
       <Pressable
         role="button"
         aria-label="Simulator scenarios"
-        hitSlop={12}
+        hitSlop={{ bottom: 16, left: 8, right: 8 }}
         onPress={() => setIsOpen(true)}
         style={styles.tab}
       >
@@ -73,7 +73,7 @@ const styles = StyleSheet.create({
   tab: {
     position: 'absolute',
     top: 0,
-    left: '30%',
+    left: '38%',
     paddingHorizontal: 10,
     paddingVertical: 4,
     borderBottomLeftRadius: 8,

@@ -1,6 +1,13 @@
 import type { ScenarioName } from './scenarios';
 
-export const SCENARIO_SECTIONS = ['Flight', 'Ground', 'Mount', 'Failures', 'Device'] as const;
+export const SCENARIO_SECTIONS = [
+  'Flight',
+  'Ground',
+  'Mount',
+  'Failures',
+  'Device',
+  'Recordings',
+] as const;
 
 type MenuEntry = readonly [section: (typeof SCENARIO_SECTIONS)[number], title: string];
 
@@ -37,6 +44,9 @@ export const SCENARIO_TITLES: Readonly<Record<ScenarioName, MenuEntry>> = {
   microphoneDenied: ['Device', 'Microphone denied'],
   lowBattery: ['Device', 'Low battery'],
   charging: ['Device', 'Charging'],
-  lowStorage: ['Device', 'Low storage'],
-  sampleRecordings: ['Device', 'Sample recordings'],
+  lowStorage: ['Recordings', 'Low storage'],
+  sampleRecordings: ['Recordings', 'Sample recordings'],
+  androidRecordings: ['Recordings', 'Android folder'],
+  androidRevoked: ['Recordings', 'Folder revoked'],
+  unreadableRecordings: ['Recordings', 'Unreadable storage'],
 };

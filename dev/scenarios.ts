@@ -15,6 +15,8 @@ export interface Scenario {
   /** Default: enough for any recording. */
   readonly freeStorageBytes?: number;
   readonly hasSampleRecordings?: boolean;
+  /** Default: the Files app shows the documents, as on iOS. */
+  readonly recordingStorage?: 'android' | 'androidRevoked' | 'unreadable';
 }
 
 const PARKED_AT_PALO_ALTO: Partial<InitialState> = {
@@ -43,6 +45,11 @@ const LOCAL_FLIGHT: FlightPlan = {
     { durationS: 18, verticalSpeedFpm: -500, speedKt: 115 },
     { durationS: 27, turnRateDegPerS: 5, verticalSpeedFpm: -500 },
   ],
+};
+
+const PARKED_WITH_RECORDINGS: Scenario = {
+  flight: { initialState: PARKED_AT_PALO_ALTO },
+  hasSampleRecordings: true,
 };
 
 const AEROBATIC_SEQUENCE: readonly Maneuver[] = [
@@ -165,6 +172,9 @@ export const SCENARIOS = {
   microphoneDenied: { flight: LOCAL_FLIGHT, isMicrophoneDenied: true },
   lowStorage: { flight: LOCAL_FLIGHT, freeStorageBytes: 60e6 },
   sampleRecordings: { flight: LOCAL_FLIGHT, hasSampleRecordings: true },
+  androidRecordings: { ...PARKED_WITH_RECORDINGS, recordingStorage: 'android' },
+  androidRevoked: { ...PARKED_WITH_RECORDINGS, recordingStorage: 'androidRevoked' },
+  unreadableRecordings: { ...PARKED_WITH_RECORDINGS, recordingStorage: 'unreadable' },
 } satisfies Record<string, Scenario>;
 
 export type ScenarioName = keyof typeof SCENARIOS;

@@ -12,6 +12,9 @@ const DEFAULT_ACCELERATION_G = 0.1;
 const MAXIMUM_PITCH_RATE_DEG_PER_S = 6;
 /** Bounds the pitch rate near 90° of bank, where no load holds the nose up. */
 const MINIMUM_SQUARED_ROLL_COSINE = 0.06;
+/** The limit load factors of the normal category. */
+const MINIMUM_LOAD_G = -1.52;
+const MAXIMUM_LOAD_G = 3.8;
 /** Keeps divisions by the speed finite. */
 const MINIMUM_SPEED_M_PER_S = 10;
 
@@ -59,12 +62,23 @@ function getFlightRates(maneuver: Maneuver, input: AutopilotInput): vec3 {
   const rollCosine = Math.cos(rollRad);
   // This yaw rate cancels the lateral component of gravity, which centers the ball.
   const bodyYawRate = (STANDARD_GRAVITY_M_PER_S2 * rollSine * Math.cos(pitchRad)) / speedMPerS;
-  const bodyPitchRate =
+  const unlimitedPitchRate =
     ((pitchRate + bodyYawRate * rollSine) * rollCosine) /
     Math.max(rollCosine ** 2, MINIMUM_SQUARED_ROLL_COSINE);
+  const bodyPitchRate = limitLoad(unlimitedPitchRate, input.angles, speedMPerS);
   const bodyRollRate =
     rollRate - (bodyPitchRate * rollSine + bodyYawRate * rollCosine) * Math.tan(pitchRad);
   return [bodyRollRate, bodyPitchRate, bodyYawRate];
+}
+
+function limitLoad(pitchRateRadPerS: number, angles: EulerAngles, speedMPerS: number): number {
+  const gravityLoadG = Math.cos(angles.rollRad) * Math.cos(angles.pitchRad);
+  const pitchRatePerG = STANDARD_GRAVITY_M_PER_S2 / speedMPerS;
+  return clampNumber(
+    pitchRateRadPerS,
+    (MINIMUM_LOAD_G - gravityLoadG) * pitchRatePerG,
+    (MAXIMUM_LOAD_G - gravityLoadG) * pitchRatePerG,
+  );
 }
 
 function getTargetRollDeg(maneuver: Maneuver, speedMPerS: number): number {

@@ -2,7 +2,7 @@ import type { LocationObjectCoords } from 'expo-location';
 import type { LocationFix } from '../../estimation/samples';
 import { RADIANS_PER_DEGREE, wrapDegrees180 } from '../../utils/angles';
 import { METERS_PER_NAUTICAL_MILE } from '../../utils/units';
-import { getGeoidHeightM } from './geoid';
+import { getGeoidHeightM } from '../../utils/geoid';
 
 const METERS_PER_DEGREE = 60 * METERS_PER_NAUTICAL_MILE;
 const MAXIMUM_STATIONARY_DISPLACEMENT_M = 5;

@@ -1,5 +1,5 @@
-import type { GeoPosition } from '../../estimation/samples';
-import { wrapDegrees360 } from '../../utils/angles';
+import type { GeoPosition } from '../estimation/samples';
+import { wrapDegrees360 } from './angles';
 import geoidGrid from './generated/geoidGrid.json';
 
 /**
