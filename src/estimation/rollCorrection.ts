@@ -8,9 +8,9 @@ import type { AccelerometerSample } from './samples';
 
 export const ROLL_CORRECTION_DURATION_S = 3;
 
-/** Movement is judged on the means of blocks of 0.5 s, in which engine vibration cancels. */
-const BLOCK_COUNT = 6;
-const MAXIMUM_BLOCK_DEVIATION_G = 0.015;
+/** Movement is judged on the means of blocks of 0.25 s, in which engine vibration cancels. */
+const BLOCK_COUNT = 12;
+const MAXIMUM_BLOCK_DEVIATION_G = 0.02;
 const MINIMUM_COVERED_DURATION_S = 2.5;
 const MAXIMUM_FLAT_TILT_RAD = 15 * RADIANS_PER_DEGREE;
 /** Near a pitch zero of 90° the roll axis is vertical, and no roll offset removes a tilt. */

@@ -1,0 +1,11 @@
+import { formatSignedAngle } from './formatSignedAngle';
+
+describe('formatSignedAngle', () => {
+  it.each([
+    [2.54, '+2.5°'],
+    [-2.54, '−2.5°'],
+    [-0.04, '0.0°'],
+  ])('formats %d as %s', (angleDeg, expectedText) => {
+    expect(formatSignedAngle(angleDeg, 1)).toBe(expectedText);
+  });
+});
