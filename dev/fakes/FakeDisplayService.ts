@@ -9,9 +9,13 @@ export class FakeDisplayService implements DisplayService {
   private readonly rotations = new EventChannel<ScreenRotationDeg>();
 
   constructor(
-    readonly isTablet: boolean,
+    private readonly getIsTablet: () => boolean,
     private screenRotationDeg: ScreenRotationDeg,
   ) {}
+
+  get isTablet(): boolean {
+    return this.getIsTablet();
+  }
 
   setRotation(screenRotationDeg: ScreenRotationDeg): void {
     if (screenRotationDeg === this.screenRotationDeg) return;

@@ -22,15 +22,9 @@ export interface FakeDeviceServices extends DeviceServices {
   readonly keyValueStorage: FakeKeyValueStorage;
 }
 
-export interface FakeDeviceOptions {
-  readonly isTablet?: boolean;
-  /** The storage of an earlier launch. Default: empty. */
-  readonly keyValueStorage?: FakeKeyValueStorage;
-}
-
 export function createFakeDeviceServices(
   scenarioOrName: Scenario | ScenarioName = 'default',
-  { isTablet = false, keyValueStorage = new FakeKeyValueStorage() }: FakeDeviceOptions = {},
+  getIsTablet = () => false,
 ): FakeDeviceServices {
   const scenario: Scenario =
     typeof scenarioOrName === 'string' ? SCENARIOS[scenarioOrName] : scenarioOrName;
@@ -39,7 +33,7 @@ export function createFakeDeviceServices(
   const { simulator } = sensors;
 
   const getScreenRotation = () => simulator.getTruth().mount.screenRotationDeg;
-  const display = new FakeDisplayService(isTablet, getScreenRotation());
+  const display = new FakeDisplayService(getIsTablet, getScreenRotation());
   sensors.ticks.subscribe(() => display.setRotation(getScreenRotation()));
 
   return {
@@ -50,6 +44,6 @@ export function createFakeDeviceServices(
     battery: new FakeBatterySource(scenario.battery ?? DEFAULT_BATTERY_STATE),
     haptics: new FakeHapticsService(),
     system,
-    keyValueStorage,
+    keyValueStorage: new FakeKeyValueStorage(),
   };
 }
