@@ -1,4 +1,5 @@
 import { captureState } from '../support/captureState';
+import { pressButtons } from '../support/pressButtons';
 import { advanceTime, openPanel } from '../support/preview';
 
 const SMALL_SIZES = ['smallPhone', 'splitScreen'];
@@ -42,6 +43,12 @@ const PANEL_STATES = {
   pitchZeroHint: { durationS: 2, scenario: 'untrimmedMountParked', sizeNames: SMALL_SIZES },
   pitchZeroFlag: { durationS: 25, scenario: 'untrimmedMount', sizeNames: SMALL_SIZES },
 };
+
+captureState('panel-besideSheet', async (page, colorMode) => {
+  await openPanel(page, { scenario: 'gpsLost', settings: { colorMode }, calibration: TRIMS });
+  await advanceTime(page, 14);
+  await pressButtons(page, 'Edit the wind');
+});
 
 for (const [stateName, { durationS, sizeNames, settings, ...options }] of Object.entries(
   PANEL_STATES,

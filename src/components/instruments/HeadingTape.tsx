@@ -24,6 +24,7 @@ const DIGITS_WIDTH = 56;
 const TAGS_WIDTH = 32;
 export const HEADING_READOUT_WIDTH = DIGITS_WIDTH + TAGS_WIDTH;
 const LABEL_WIDTH = 30;
+const MINIMUM_POINTS_PER_DEG = 4;
 
 export interface HeadingTapeProps {
   readings: ReadingsSource;
@@ -43,7 +44,10 @@ export function HeadingTape(props: HeadingTapeProps) {
   const cardinalLetters: string = t('panel.cardinalLetters');
   const { width, height } = rect;
   const centerX = width / 2;
-  const pointsPerDeg = width / HEADING_GRADUATION.visibleRange;
+  const pointsPerDeg = Math.max(
+    width / HEADING_GRADUATION.visibleRange,
+    MINIMUM_POINTS_PER_DEG * scale,
+  );
 
   const headingDeg = useReading(readings, 'headingDeg', POSITION_RESOLUTION / pointsPerDeg);
   const text = useDerivedValue(() => {

@@ -89,7 +89,7 @@ export function VerticalSpeedIndicator({ readings, rect, scale }: VerticalSpeedI
         length={length}
         maximumLength={halfLength}
         thickness={4 * scale}
-        originX={2 * scale}
+        originX={4 * scale}
         originY={centerY}
       />
       <Animated.View

@@ -127,7 +127,7 @@ export function VerticalTape(props: VerticalTapeProps) {
         length={trendLength}
         maximumLength={centerY - FOOTER_HEIGHT * scale}
         thickness={5 * scale}
-        originX={getLeft(2.5 * scale, 0)}
+        originX={getLeft(4.5 * scale, 0)}
         originY={centerY}
       />
       <Readout

@@ -45,7 +45,7 @@ const COMPACT_WIDTH_LIMIT = 580;
 /** Frame sizes at which `scale` is 1. */
 const REFERENCE_SIZE = { width: 667, compactWidth: 450, height: 375 };
 const MAXIMUM_SCALE = 1.5;
-const MAXIMUM_TAPE_HEIGHT = 400;
+const MAXIMUM_TAPE_HEIGHT = 520;
 const LADDER_HALF_RANGE_DEG = 17.5;
 /** The roll scale ends at 60° of bank. */
 const ROLL_SCALE_WIDTH_PER_RADIUS = Math.sin(Math.PI / 3);

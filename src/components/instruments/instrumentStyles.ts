@@ -27,7 +27,9 @@ export function buildCenteredStyle(x: number, y: number, width: number, height: 
 }
 
 export function buildTextStyle(fontSize: number, color: string): TextStyle {
-  return { ...TEXT_STYLES.number, fontSize, color, includeFontPadding: false };
+  // Letter spacing also turns off the ligature that joins the dashes of an unknown value.
+  const letterSpacing = fontSize * 0.01;
+  return { ...TEXT_STYLES.number, fontSize, letterSpacing, color, includeFontPadding: false };
 }
 
 /** Opacity of an item that is `clearance` points from the limit at which it would be cut. */
