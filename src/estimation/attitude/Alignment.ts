@@ -13,6 +13,7 @@ const SETTLING_DURATION_S = 0.5;
 const MAX_FORCE_DEVIATION_M_PER_S2 = 0.05 * STANDARD_GRAVITY_M_PER_S2;
 /** Half a standard-rate turn is 1.5°/s; a gyro bias is usually less. */
 const MAX_TURN_RATE_RAD_PER_S = 1.5 * RADIANS_PER_DEGREE;
+const GYRO_BIAS_SETTLING_DURATION_S = 5;
 const MIN_STATISTICS_DURATION_S = 1.5;
 
 /** Times the alignment, and warns when the device moves or turns during it. */
@@ -37,7 +38,7 @@ export class Alignment {
     return this.state.progress >= 1 || this.durationS >= ALIGNMENT_DURATION_S;
   }
 
-  addStep(durationS: number, motion: MotionStatistics, isParked: boolean): void {
+  addStep(durationS: number, motion: MotionStatistics, isInFlight: boolean): void {
     this.durationS += durationS;
     if (this.durationS < SETTLING_DURATION_S) return;
     // Welford's running variance, summed over the three axes.
@@ -50,7 +51,9 @@ export class Alignment {
 
     const deviationMPerS2 = Math.sqrt(this.squaredDeviationSum / this.stepCount);
     const isTurning =
-      !isParked && Math.abs(motion.slowVerticalRateRadPerS) > MAX_TURN_RATE_RAD_PER_S;
+      isInFlight &&
+      this.durationS > GYRO_BIAS_SETTLING_DURATION_S &&
+      Math.abs(motion.slowVerticalRateRadPerS) > MAX_TURN_RATE_RAD_PER_S;
     if (deviationMPerS2 > MAX_FORCE_DEVIATION_M_PER_S2 || isTurning) this.hasMotionWarning = true;
   }
 

@@ -1,6 +1,7 @@
 import { vec3 } from 'gl-matrix';
 
 import { DEGREES_PER_RADIAN } from '../../utils/angles';
+import { computeLowPassGain } from '../airData/smoothing';
 import type {
   AccelerometerSample,
   BarometerSample,
@@ -16,10 +17,8 @@ import { StrapdownIntegrator, type InertialStep } from './filter/StrapdownIntegr
 import { DegradationMonitor } from './monitors/DegradationMonitor';
 import { InertialSensorMonitor } from './monitors/InertialSensorMonitor';
 import { PitchZeroMonitor } from './monitors/PitchZeroMonitor';
-import { MountModel } from './MountModel';
 import type { AttitudeFrames, AttitudeState, AttitudeTrims, FailedReason } from './types';
 import { createVector, getDownAxis } from './vectors';
-import { computeLowPassGain } from '../airData/smoothing';
 
 const TURN_RATE_TIME_CONSTANT_S = 0.5;
 /** A sensor may take this share of the alignment to deliver its first sample. */
@@ -27,13 +26,12 @@ const SENSOR_START_PROGRESS = 0.2;
 
 /** Turns raw sensor samples into the attitude that the panel shows. See docs/attitude.md. */
 export class AttitudeEstimator {
-  private readonly mountModel = new MountModel();
   private readonly sensors = new InertialSensorMonitor();
-  private readonly degradation = new DegradationMonitor();
+  private readonly solver = new AttitudeSolver();
+  private readonly integrator = new StrapdownIntegrator(this.solver.filter);
+  private readonly degradation = new DegradationMonitor(this.solver, this.sensors);
   private readonly pitchZero = new PitchZeroMonitor();
   private readonly output = new AttitudeOutput();
-  private readonly solver = new AttitudeSolver(this.mountModel);
-  private readonly integrator = new StrapdownIntegrator(this.solver.filter);
   private alignment = new Alignment();
 
   private turnRateRadPerS = 0;
@@ -43,39 +41,46 @@ export class AttitudeEstimator {
   addGyroSample(sample: GyroSample): void {
     const { gyro } = this.sensors;
     if (!gyro.acceptSample(sample)) return;
-    this.alignment.registerSample(sample.timestampS);
-    if (gyro.intervalS === 0) this.solver.restartLeveling();
-    if (this.integrator.addGyroSample(sample, gyro.intervalS)) {
-      this.processStep(this.integrator.step);
+    const { intervalS } = gyro;
+    if (intervalS === 0) this.solver.restartLeveling();
+    if (gyro.isSaturated) {
+      this.integrator.registerSaturation(intervalS);
+      this.degradation.registerSaturation();
     }
+    this.alignment.registerSample(sample.timestampS);
+    if (this.integrator.addGyroSample(sample, intervalS)) this.processStep(this.integrator.step);
   }
 
   addAccelerometerSample(sample: AccelerometerSample): void {
     const { accelerometer } = this.sensors;
     if (!accelerometer.acceptSample(sample)) return;
-    this.alignment.registerSample(sample.timestampS);
-    if (this.mountModel.mount === null) {
-      this.mountModel.detectKind([sample.x, sample.y, sample.z]);
+    const { mountModel } = this.solver;
+    if (mountModel.mount === null) {
+      mountModel.detectKind([sample.x, sample.y, sample.z]);
+      this.alignment.registerSample(sample.timestampS);
     }
     this.integrator.addAccelerometerSample(sample, accelerometer.intervalS);
   }
 
-  addMagnetometerSample(_sample: MagnetometerSample): void {}
-
-  addBarometerSample({ pressureHpa }: BarometerSample): void {
-    if (pressureHpa > 0 && pressureHpa < 1200) this.solver.altitudeAiding.addPressure(pressureHpa);
+  addMagnetometerSample(sample: MagnetometerSample): void {
+    this.solver.magneticAiding.addSample(sample);
   }
 
+  addBarometerSample(sample: BarometerSample): void {
+    this.solver.altitudeAiding.addPressure(sample.pressureHpa);
+  }
+
+  /** `sample` must be a fix that `GpsTracker` accepted: finite, accurate and not repeated. */
   addGpsSample(sample: GpsSample): void {
-    const { altitudeMslM } = sample;
-    const isNewFix = this.solver.gpsFeed.addSample(sample);
-    if (isNewFix && altitudeMslM !== null && Number.isFinite(altitudeMslM)) {
-      this.solver.altitudeAiding.addGpsAltitude(altitudeMslM);
+    const { altitudeAiding, gpsAiding, gpsFeed } = this.solver;
+    gpsFeed.addSample(sample);
+    if (sample.altitudeMslM !== null && !gpsAiding.consistency.isInconsistent) {
+      altitudeAiding.addGpsAltitude(sample.altitudeMslM);
     }
   }
 
   setScreenRotation(screenRotationDeg: ScreenRotationDeg): void {
-    this.mountModel.setScreenRotation(screenRotationDeg);
+    this.solver.mountModel.setScreenRotation(screenRotationDeg);
   }
 
   setTrims(trims: AttitudeTrims): void {
@@ -85,39 +90,43 @@ export class AttitudeEstimator {
 
   /** Turns the nose of a flat mount 90° clockwise. */
   rotateFlatNose(): void {
-    this.mountModel.rotateFlatNose();
-    this.solver.restartMountDetection();
+    const { solver } = this;
+    solver.mountModel.rotateFlatNose();
+    if (solver.flightPhase.isInFlight) solver.restartMountDetection();
   }
 
   /** Starts the 10 s alignment again. */
   restartAlignment(): void {
     this.alignment = new Alignment();
-    this.solver.restartMountDetection();
+    this.solver.restart();
   }
 
   getState(nowS: number): AttitudeState {
-    const { output, solver } = this;
-    const { isInFlight } = solver.flightPhase;
+    const { integrator, output, solver } = this;
     const alignment = this.alignment.getState(nowS);
     const sensorFailure = this.sensors.getFailure(nowS);
     const isAligning = alignment.progress < (sensorFailure ? SENSOR_START_PROGRESS : 1);
     const failure = sensorFailure ?? this.getSolverFailure();
     const degradedReason = this.degradation.reason;
-    const hasAttitude = (this.hasAttitude = !isAligning && failure === null);
-    const mountYawRad = isInFlight ? solver.filter.mountYawRad : 0;
-    output.updateMapping(this.mountModel, mountYawRad);
-    if (hasAttitude) output.updateAngles(solver.filter);
+    const hasAttitude = !isAligning && failure === null;
+
+    this.hasAttitude = hasAttitude;
+    output.updateMapping(solver.mountModel, solver.appliedMountYawRad);
+    if (hasAttitude) {
+      const ageS = nowS - integrator.gyroTimestampS;
+      output.updateAngles(solver.filter.deviceToNed, integrator.rateRadPerS, ageS);
+    }
     return {
       status: isAligning ? 'aligning' : failure ? 'failed' : degradedReason ? 'degraded' : 'valid',
       reason: isAligning ? null : (failure ?? degradedReason),
       rollDeg: hasAttitude ? output.rollRad * DEGREES_PER_RADIAN : null,
       pitchDeg: hasAttitude ? output.pitchRad * DEGREES_PER_RADIAN : null,
-      levelingPitchZeroDeg: hasAttitude ? output.getLevelingPitchZeroDeg(mountYawRad) : null,
+      levelingPitchZeroDeg: hasAttitude ? output.getLevelingPitchZeroDeg() : null,
       turnRateDegPerS: hasAttitude ? this.turnRateRadPerS * DEGREES_PER_RADIAN : null,
       isPitchZeroSuspect: hasAttitude && this.pitchZero.isSuspect(),
-      isInFlight,
+      isInFlight: solver.flightPhase.isInFlight,
       isVibrationHigh: this.sensors.isVibrationHigh,
-      mount: this.mountModel.mount,
+      mount: solver.mountModel.mount,
       alignment,
     };
   }
@@ -125,40 +134,43 @@ export class AttitudeEstimator {
   /** The rotations behind the latest `getState` result. */
   getFrames(): AttitudeFrames {
     return {
-      deviceToAircraft: this.mountModel.mount && this.output.deviceToAircraft,
+      deviceToAircraft: this.solver.mountModel.mount && this.output.deviceToAircraft,
       aircraftToLevel: this.hasAttitude ? this.output.getAircraftToLevel() : null,
     };
   }
 
   private getSolverFailure(): FailedReason | null {
-    if (this.solver.deviceMotion.isDisplaced) return 'deviceMoved';
+    if (this.solver.hasDeviceMoved()) return 'deviceMoved';
     return this.solver.isLeveling ? 'realigning' : null;
   }
 
   private processStep(step: InertialStep): void {
-    const { sensors, solver } = this;
-    const { durationS } = step;
+    const { alignment, sensors, solver } = this;
     sensors.update(solver.flightPhase.isInFlight);
     if (sensors.getFailure(step.endTimestampS) !== null) {
       solver.restartLeveling();
       return;
     }
+    const isAligning = !alignment.isComplete();
     solver.motion.gyroRmsRadPerS = sensors.gyro.getVibrationRms();
     solver.motion.accelerometerRmsG = sensors.accelerometer.getVibrationRms();
-    solver.processStep(step);
-    if (!this.alignment.isComplete()) this.alignment.addStep(durationS, solver.motion, false);
-    if (solver.isLeveling) this.degradation.reset();
-    else this.degradation.update(durationS, solver, sensors);
+    solver.processStep(step, isAligning);
+    if (isAligning) alignment.addStep(step.durationS, solver.motion, solver.flightPhase.isInFlight);
+    this.degradation.update(step.durationS);
+    this.updateTurnRate(step);
 
-    if (solver.flightPhase.isInFlight) {
-      this.pitchZero.update(durationS, solver.filter.mountPitchRad, this.output.trims.pitchZeroDeg);
-    } else this.pitchZero.reset();
-    const verticalRateRadPerS = vec3.dot(
-      step.rateDeviceRadPerS,
-      getDownAxis(this.downDevice, solver.filter.deviceToNed),
-    );
+    if (solver.flightPhase.isInFlight && !solver.isLeveling) {
+      const { pitchZeroDeg } = this.output.trims;
+      this.pitchZero.update(step.durationS, solver.filter.mountPitchRad, pitchZeroDeg);
+    } else {
+      this.pitchZero.reset();
+    }
+  }
+
+  private updateTurnRate(step: InertialStep): void {
+    const downDevice = getDownAxis(this.downDevice, this.solver.filter.deviceToNed);
     this.turnRateRadPerS +=
-      computeLowPassGain(durationS, TURN_RATE_TIME_CONSTANT_S) *
-      (verticalRateRadPerS - this.turnRateRadPerS);
+      computeLowPassGain(step.durationS, TURN_RATE_TIME_CONSTANT_S) *
+      (vec3.dot(step.rateDeviceRadPerS, downDevice) - this.turnRateRadPerS);
   }
 }

@@ -6,56 +6,81 @@ import { FlightDirectionAiding } from './aiding/FlightDirectionAiding';
 import { GpsVelocityAiding } from './aiding/GpsVelocityAiding';
 import { GpsVelocityFeed } from './aiding/GpsVelocityFeed';
 import { GravityAiding } from './aiding/GravityAiding';
+import { MagneticHeadingAiding } from './aiding/MagneticHeadingAiding';
 import { MeanAirspeedAiding } from './aiding/MeanAirspeedAiding';
 import { ZeroRateAiding } from './aiding/ZeroRateAiding';
-import { FilterInitializer, TYPICAL_AIRSPEED_M_PER_S } from './filter/FilterInitializer';
+import { DeferredPriors } from './filter/DeferredPriors';
+import { MOUNT_YAW } from './filter/errorState';
+import { FilterInitializer } from './filter/FilterInitializer';
 import { FilterPropagator } from './filter/FilterPropagator';
 import { LevelingAverage } from './filter/LevelingAverage';
 import { NavigationFilter } from './filter/NavigationFilter';
 import type { InertialStep } from './filter/StrapdownIntegrator';
-import { FlightAxes } from './FlightAxes';
+import { DOWN, FlightAxes } from './FlightAxes';
 import { DeviceMotionMonitor } from './monitors/DeviceMotionMonitor';
 import { FlightPhaseMonitor } from './monitors/FlightPhaseMonitor';
+import { GroundMountMonitor } from './monitors/GroundMountMonitor';
 import { MotionStatistics } from './monitors/MotionStatistics';
-import type { MountModel } from './MountModel';
+import { MountModel } from './MountModel';
+import { estimateMountYawRad } from './mountYaw';
+import { createVector, getDownAxis } from './vectors';
 
 const LEVELING_DURATION_S = 1.5;
+/** Assumed in flight until GPS or a turn shows the airspeed. */
+const TYPICAL_AIRSPEED_M_PER_S = 50;
 const MAX_PARKED_SPEED_M_PER_S = 1;
-const MAX_REST_RATE_DEVIATION_RAD_PER_S = 0.3 * RADIANS_PER_DEGREE;
+/** Beyond this, a linear correction is no longer reliable. */
+const MAX_TILT_SIGMA_RAD = 25 * RADIANS_PER_DEGREE;
 
 /** Runs the filter at the step rate: levels it, propagates it and selects its aiding sources. */
 export class AttitudeSolver {
   readonly filter = new NavigationFilter();
+  readonly mountModel = new MountModel();
   readonly motion = new MotionStatistics();
   readonly gpsFeed = new GpsVelocityFeed();
-  readonly altitudeAiding = new AltitudeAiding(this.filter);
-  readonly flightPhase: FlightPhaseMonitor;
-  readonly deviceMotion: DeviceMotionMonitor;
-  readonly gpsAiding: GpsVelocityAiding;
-  readonly flightDirectionAiding: FlightDirectionAiding;
-  /** The filter has no attitude yet, and is averaging the accelerometer for one. */
-  isLeveling = true;
-
-  private isMountKnown = false;
-  private readonly flightAxes: FlightAxes;
-  private readonly initializer: FilterInitializer;
+  private readonly flightAxes = new FlightAxes(this.filter, this.mountModel);
+  private readonly deferredPriors = new DeferredPriors(this.filter, this.flightAxes, this.motion);
+  private readonly initializer = new FilterInitializer(
+    this.filter,
+    this.flightAxes,
+    this.deferredPriors,
+  );
   private readonly propagator = new FilterPropagator(this.filter);
   private readonly levelingAverage = new LevelingAverage();
-  private readonly zeroRateAiding = new ZeroRateAiding(this.filter);
-  private readonly gravityAiding: GravityAiding;
-  private readonly meanAirspeedAiding: MeanAirspeedAiding;
 
-  constructor(private readonly mountModel: MountModel) {
-    const { filter, motion } = this;
-    const flightAxes = (this.flightAxes = new FlightAxes(filter, mountModel));
-    const initializer = (this.initializer = new FilterInitializer(filter, flightAxes));
-    this.flightPhase = new FlightPhaseMonitor(filter, flightAxes, motion);
-    this.deviceMotion = new DeviceMotionMonitor(filter, flightAxes, motion);
-    this.gpsAiding = new GpsVelocityAiding(filter, initializer, this.gpsFeed);
-    this.flightDirectionAiding = new FlightDirectionAiding(filter, flightAxes, motion);
-    this.gravityAiding = new GravityAiding(filter, initializer);
-    this.meanAirspeedAiding = new MeanAirspeedAiding(filter, flightAxes, initializer);
-    initializer.resetSensorErrors();
+  readonly gpsAiding = new GpsVelocityAiding(this.filter, this.initializer, this.gpsFeed);
+  readonly altitudeAiding = new AltitudeAiding(this.filter);
+  readonly magneticAiding = new MagneticHeadingAiding(this.filter, this.motion);
+  readonly flightDirectionAiding = new FlightDirectionAiding(
+    this.filter,
+    this.flightAxes,
+    this.motion,
+  );
+  private readonly meanAirspeedAiding = new MeanAirspeedAiding(
+    this.filter,
+    this.flightAxes,
+    this.initializer,
+  );
+  private readonly gravityAiding = new GravityAiding(this.filter, this.initializer);
+  private readonly zeroRateAiding = new ZeroRateAiding(this.filter, this.motion);
+
+  readonly flightPhase = new FlightPhaseMonitor(this.filter, this.flightAxes, this.motion);
+  readonly deviceMotion = new DeviceMotionMonitor(this.filter, this.flightAxes, this.motion);
+  private readonly groundMount = new GroundMountMonitor(this.mountModel, this.motion);
+
+  /** The filter has no attitude, and is averaging the accelerometer for one. */
+  isLeveling = true;
+  /** Null without a recent fix. */
+  groundSpeedMPerS: number | null = null;
+  /** The mount yaw that the horizon applies. On the ground there is no direction of flight. */
+  appliedMountYawRad = 0;
+
+  private isMountKnown = false;
+  private hasMountChanged = false;
+  private readonly vector = createVector();
+
+  constructor() {
+    this.initializer.resetSensorErrors();
   }
 
   /** Discards the attitude. The learned sensor errors and mount angles are kept. */
@@ -65,8 +90,9 @@ export class AttitudeSolver {
     this.deviceMotion.reset();
     this.gpsAiding.reset();
     this.altitudeAiding.reset();
+    this.magneticAiding.reset();
     this.gravityAiding.reset();
-    this.flightDirectionAiding.reset();
+    this.flightDirectionAiding.innovations.reset();
   }
 
   /** Discards the attitude and the mount. */
@@ -75,27 +101,56 @@ export class AttitudeSolver {
     this.restartLeveling();
   }
 
-  processStep(step: InertialStep): void {
-    const { flightPhase } = this;
-    const groundSpeedMPerS = this.gpsFeed.getGroundSpeedMPerS(step.endTimestampS);
-    const wasInFlight = flightPhase.isInFlight;
-    this.motion.addStep(step);
-    flightPhase.update(step.durationS, groundSpeedMPerS);
-    if (this.isLeveling) {
-      this.continueLeveling(step, groundSpeedMPerS);
-      return;
-    }
-
-    this.propagator.propagate(step, this.motion, wasInFlight);
-    if (flightPhase.isInFlight && !wasInFlight) this.enterFlight(groundSpeedMPerS);
-    if (!flightPhase.isInFlight && wasInFlight) this.leaveFlight();
-    this.gpsAiding.update(step, flightPhase.isInFlight);
-    this.altitudeAiding.update(step.durationS);
-    if (flightPhase.isInFlight) this.aidInFlight(step);
-    else this.aidOnGround(step, groundSpeedMPerS);
+  /** Discards everything that was learned, except whether the aircraft is in flight. */
+  restart(): void {
+    this.initializer.resetSensorErrors();
+    this.restartMountDetection();
   }
 
-  private continueLeveling(step: InertialStep, groundSpeedMPerS: number | null): void {
+  /** True from the detection of a move until the filter has an attitude in the new mount. */
+  hasDeviceMoved(): boolean {
+    return this.deviceMotion.isDisplaced || this.hasMountChanged;
+  }
+
+  isParked(): boolean {
+    return this.groundSpeedMPerS !== null && this.groundSpeedMPerS < MAX_PARKED_SPEED_M_PER_S;
+  }
+
+  /** Returns the uncertainty of the aircraft's tilt. The mount yaw adds to it in a bank or climb. */
+  getHorizonSigmaRad(): number {
+    const { filter } = this;
+    if (!this.flightPhase.isInFlight) return filter.getTiltSigmaRad();
+    const tiltCosine = this.flightAxes.transformToNed(this.vector, DOWN)[2];
+    const yawVariance =
+      filter.covariance.getVariance(MOUNT_YAW) +
+      (this.appliedMountYawRad - filter.mountYawRad) ** 2;
+    return Math.sqrt(filter.getTiltSigmaRad() ** 2 + yawVariance * (1 - tiltCosine ** 2));
+  }
+
+  processStep(step: InertialStep, isAligning: boolean): void {
+    const { flightPhase } = this;
+    const wasInFlight = flightPhase.isInFlight;
+    this.groundSpeedMPerS = this.gpsFeed.getGroundSpeedMPerS(step.endTimestampS);
+    this.motion.addStep(step);
+    flightPhase.update(step.durationS, this.groundSpeedMPerS);
+    const { isInFlight } = flightPhase;
+    if (this.isLeveling) {
+      this.continueLeveling(step);
+    } else {
+      this.propagator.propagate(step, this.motion, wasInFlight);
+      if (isInFlight && !wasInFlight) this.enterFlight();
+      if (!isInFlight && wasInFlight) this.leaveFlight();
+      this.gpsAiding.update(step, isInFlight);
+      this.altitudeAiding.update(step.durationS);
+      if (isInFlight) this.updateInFlight(step);
+      else this.updateOnGround(step, isAligning);
+      // The negation also catches NaN.
+      if (!(this.filter.getTiltSigmaRad() < MAX_TILT_SIGMA_RAD)) this.restartLeveling();
+    }
+    this.appliedMountYawRad = isInFlight ? estimateMountYawRad(this.filter) : 0;
+  }
+
+  private continueLeveling(step: InertialStep): void {
     const { filter, initializer, levelingAverage, mountModel } = this;
     levelingAverage.addStep(step, filter.deviceToNed);
     if (levelingAverage.durationS < LEVELING_DURATION_S) return;
@@ -104,53 +159,71 @@ export class AttitudeSolver {
     if (!this.isMountKnown) {
       mountModel.detectKind(forceMPerS2);
       initializer.resetMountAngles(mountModel.getPitchRad(forceMPerS2));
-      this.isMountKnown = true;
     }
     const { isInFlight } = this.flightPhase;
-    const speedMPerS = groundSpeedMPerS ?? (isInFlight ? TYPICAL_AIRSPEED_M_PER_S : 0);
+    const speedMPerS = this.groundSpeedMPerS ?? (isInFlight ? TYPICAL_AIRSPEED_M_PER_S : 0);
     initializer.resetTilt(forceMPerS2, rateRadPerS, speedMPerS);
     initializer.resetVelocityToRest();
-    if (isInFlight) initializer.resetAirVelocity(speedMPerS);
+    if (isInFlight) initializer.resetAirVelocity(speedMPerS, 'assumed');
+    this.isMountKnown = true;
+    this.hasMountChanged = false;
     this.isLeveling = false;
   }
 
-  private enterFlight(groundSpeedMPerS: number | null): void {
-    const { initializer } = this;
-    initializer.resetMountAngles(this.mountModel.getPitchRad(this.motion.slowForceMPerS2));
+  private enterFlight(): void {
+    const { initializer, mountModel, vector } = this;
     if (this.gpsAiding.isActive()) {
+      // On the take-off roll the specific force leans forward, but the aircraft is level.
+      const upDevice = vec3.negate(vector, getDownAxis(vector, this.filter.deviceToNed));
+      initializer.resetMountAngles(mountModel.getPitchRad(upDevice));
       initializer.releaseWind();
     } else {
       this.gpsAiding.reset();
-      initializer.resetAirVelocity(groundSpeedMPerS ?? TYPICAL_AIRSPEED_M_PER_S);
+      initializer.resetMountAngles(mountModel.getPitchRad(this.motion.slowForceMPerS2));
+      initializer.resetAirVelocity(this.groundSpeedMPerS ?? TYPICAL_AIRSPEED_M_PER_S, 'assumed');
     }
   }
 
   private leaveFlight(): void {
     this.gpsAiding.reset();
     this.deviceMotion.reset();
-    this.flightDirectionAiding.reset();
+    this.flightDirectionAiding.innovations.reset();
     this.initializer.resetVelocityToRest();
   }
 
-  private aidInFlight(step: InertialStep): void {
-    const { deviceMotion } = this;
+  private updateInFlight(step: InertialStep): void {
+    const { deviceMotion, flightDirectionAiding } = this;
+    const isGpsAided = this.gpsAiding.isActive();
+    if (isGpsAided) this.magneticAiding.reset();
+    else this.magneticAiding.update(step.durationS);
+
     this.flightAxes.update();
     deviceMotion.update(step);
-    if (deviceMotion.hasSettled()) this.restartMountDetection();
-    if (this.isLeveling || deviceMotion.isAbrupt || deviceMotion.isDisplaced) return;
-    this.flightDirectionAiding.update(step.durationS);
-    this.meanAirspeedAiding.update(step.durationS, this.gpsAiding.isActive());
+    if (deviceMotion.hasSettled()) {
+      this.handleMountChange();
+    } else if (!deviceMotion.isAbrupt && !deviceMotion.isDisplaced) {
+      this.deferredPriors.update(isGpsAided);
+      flightDirectionAiding.update(step);
+      this.meanAirspeedAiding.update(step.durationS, isGpsAided);
+      if (flightDirectionAiding.innovations.hasDiverged()) this.restart();
+    }
   }
 
-  private aidOnGround(step: InertialStep, groundSpeedMPerS: number | null): void {
+  private updateOnGround(step: InertialStep, isAligning: boolean): void {
     const { motion } = this;
-    const isParked = groundSpeedMPerS !== null && groundSpeedMPerS < MAX_PARKED_SPEED_M_PER_S;
+    this.magneticAiding.reset();
     if (this.gpsAiding.isActive()) this.gravityAiding.reset();
-    else this.gravityAiding.update(step, motion.accelerometerRmsG, isParked);
-    const isAtRest =
-      (groundSpeedMPerS === null ? this.flightPhase.isQuiet() : isParked) &&
-      motion.getRateDeviationRadPerS() < MAX_REST_RATE_DEVIATION_RAD_PER_S &&
-      vec3.length(this.filter.airVelocityNedMPerS) < MAX_PARKED_SPEED_M_PER_S;
-    this.zeroRateAiding.update(step, isAtRest);
+    else this.gravityAiding.update(step, motion.accelerometerRmsG, this.isParked());
+    const isStationary =
+      this.groundSpeedMPerS === null ? this.flightPhase.isQuiet() : this.isParked();
+    this.zeroRateAiding.update(step, isStationary);
+
+    if (isAligning) this.mountModel.detectKind(motion.forceMPerS2);
+    else if (this.groundMount.detectChange(step.durationS)) this.handleMountChange();
+  }
+
+  private handleMountChange(): void {
+    this.hasMountChanged = true;
+    this.restartMountDetection();
   }
 }

@@ -5,7 +5,7 @@ import type { ScreenRotationDeg } from '../samples';
 import type { Mount, MountKind } from './types';
 import { createRotation, createVector } from './vectors';
 
-const MAX_FLAT_TILT_RAD = 15 * RADIANS_PER_DEGREE;
+export const MAX_FLAT_TILT_RAD = 15 * RADIANS_PER_DEGREE;
 const INTO_SCREEN: ReadonlyVec3 = [0, 0, -1];
 /** Device +y, turned clockwise in steps of 90° as seen from the front. */
 const SCREEN_PLANE_AXES: readonly ReadonlyVec3[] = [
@@ -57,10 +57,11 @@ export class MountModel {
     return Math.atan2(force[0], Math.hypot(force[1], force[2]));
   }
 
-  /** Returns the roll of the mount axes if `forceDevice` points straight up. */
-  getRollRad(forceDevice: ReadonlyVec3): number {
-    const force = vec3.transformQuat(this.forceMount, forceDevice, this.deviceToMount);
-    return Math.atan2(-force[1], -force[2]);
+  /** Returns the angle in the screen's plane between the display's upward axis and `forceDevice`. */
+  getScreenRollRad(forceDevice: ReadonlyVec3): number {
+    const upward = vec3.dot(forceDevice, getScreenPlaneAxis(this.screenRotationDeg));
+    const sideways = vec3.dot(forceDevice, getScreenPlaneAxis(this.screenRotationDeg + 90));
+    return Math.abs(Math.atan2(sideways, upward));
   }
 
   private updateMapping(kind: MountKind): void {

@@ -2,7 +2,7 @@ import { vec3 } from 'gl-matrix';
 
 import { clampNumber } from '../../../utils/numbers';
 import { STANDARD_GRAVITY_M_PER_S2 } from '../../../utils/units';
-import { AIR_VELOCITY, ATTITUDE, GPS_LATENCY, HEADING, WIND } from '../filter/errorState';
+import { ATTITUDE, GPS_LATENCY, GROUND_VELOCITY, HEADING } from '../filter/errorState';
 import type { FilterInitializer } from '../filter/FilterInitializer';
 import type { NavigationFilter } from '../filter/NavigationFilter';
 import { SparseRow } from '../filter/SparseRow';
@@ -19,6 +19,7 @@ const MAX_LATENCY_S = 2;
 const ACCELERATION_WINDOW_S = 0.5;
 /** Below this speed on the ground, the track says little about the heading. */
 const MIN_GROUND_SPEED_M_PER_S = 4;
+const MAX_HEADING_SIGMA_RAD = 0.4;
 const AIDING_TIMEOUT_S = 3.5;
 
 /** Compares the GPS velocity with the filter's velocity one latency ago. */
@@ -57,15 +58,28 @@ export class GpsVelocityAiding {
       return;
     }
     const waitS = step.endTimestampS - feed.timestampS;
-    if (!this.isHeadingAligned) {
+    if (!this.isHeadingAligned || this.hasLostHeading()) {
       this.alignToFix(waitS, isInFlight);
       return;
     }
     const isWithinGate = this.getInnovationSigmas(waitS) <= GATE_SIGMAS;
     const verdict = consistency.judgeFix(isWithinGate, this.innovationMPerS, feed.timestampS);
-    if (verdict === 'fuse') this.fuseFix(waitS);
-    else if (verdict === 'realign') this.alignToFix(waitS, isInFlight);
-    else if (!isInFlight && consistency.isInconsistent) this.reset();
+    if (verdict === 'fuse') {
+      this.fuseFix(waitS);
+    } else if (verdict === 'realign') {
+      // The inertial solution may have been the one at fault.
+      this.initializer.increaseUncertainty();
+      this.alignToFix(waitS, isInFlight);
+    } else if (!isInFlight && consistency.isInconsistent) {
+      this.reset();
+    }
+  }
+
+  /** After a long outage the heading error may be too large for a linear correction. */
+  private hasLostHeading(): boolean {
+    return (
+      !this.isActive() && this.filter.covariance.getVariance(HEADING) > MAX_HEADING_SIGMA_RAD ** 2
+    );
   }
 
   /** Takes heading and speed from the fix, as if there were no wind. */
@@ -73,8 +87,9 @@ export class GpsVelocityAiding {
     const { initializer } = this;
     const velocity = this.feed.velocityNedMPerS;
     initializer.resetHeading(Math.atan2(velocity[1], velocity[0]));
-    initializer.resetAirVelocity(vec3.length(velocity));
+    initializer.resetAirVelocity(vec3.length(velocity), 'gps');
     if (isInFlight) initializer.resetWindToUnknown();
+    else initializer.resetWindToCalm();
     this.isHeadingAligned = true;
     this.fuseFix(waitS);
   }
@@ -112,8 +127,7 @@ export class GpsVelocityAiding {
 
     history.getVelocityChange(velocityChangeMPerS, ageS);
     vec3.add(innovationMPerS, this.feed.velocityNedMPerS, velocityChangeMPerS);
-    vec3.subtract(innovationMPerS, innovationMPerS, filter.airVelocityNedMPerS);
-    vec3.subtract(innovationMPerS, innovationMPerS, filter.windNedMPerS);
+    vec3.subtract(innovationMPerS, innovationMPerS, filter.groundVelocityNedMPerS);
     innovationMPerS[2] = 0;
     return ageS;
   }
@@ -123,19 +137,16 @@ export class GpsVelocityAiding {
     return Math.hypot(SIGMA_M_PER_S, SIGMA_PER_ACCELERATION_S * accelerationMPerS2);
   }
 
-  /** An attitude error turns the air velocity, less the specific force integrated since the fix. */
+  /** An attitude error turns the specific force that was integrated since the fix. */
   private getJacobian(axis: number, ageS: number): SparseRow {
     const { velocityChangeMPerS: change } = this;
-    const velocity = this.filter.airVelocityNedMPerS;
     const otherAxis = 1 - axis;
     const sign = axis === 0 ? 1 : -1;
-    const downMPerS = velocity[2] - change[2] + STANDARD_GRAVITY_M_PER_S2 * ageS;
     return this.jacobian
       .clear()
-      .addTerm(AIR_VELOCITY + axis, 1)
-      .addTerm(WIND + axis, 1)
-      .addTerm(ATTITUDE + otherAxis, sign * downMPerS)
-      .addTerm(HEADING, -sign * (velocity[otherAxis] - change[otherAxis]))
+      .addTerm(GROUND_VELOCITY + axis, 1)
+      .addTerm(ATTITUDE + otherAxis, sign * (STANDARD_GRAVITY_M_PER_S2 * ageS - change[2]))
+      .addTerm(HEADING, sign * change[otherAxis])
       .addTerm(GPS_LATENCY, -this.accelerationMPerS2[axis]);
   }
 }

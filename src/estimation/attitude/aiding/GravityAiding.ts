@@ -25,6 +25,7 @@ export class GravityAiding {
   private durationS = 0;
   private readonly forceSumNedMPerS = createVector();
   private readonly forceNedMPerS2 = createVector();
+  private readonly previousForceNedMPerS2 = createVector();
   private readonly axisDevice = createVector();
   private readonly jacobian = new SparseRow();
   private readonly tiltErrorTimer = new ConditionTimer();
@@ -47,6 +48,7 @@ export class GravityAiding {
     this.durationS += step.durationS;
     const { durationS } = this;
     if (durationS < INTERVAL_S) return;
+    vec3.copy(this.previousForceNedMPerS2, this.forceNedMPerS2);
     const force = vec3.scale(this.forceNedMPerS2, forceSumNedMPerS, 1 / durationS);
     this.reset();
 
@@ -61,9 +63,12 @@ export class GravityAiding {
 
     // An acceleration adds to gravity and raises the load; a tilt error leaves the load at 1 g.
     const verticalErrorG = Math.abs(force[2] / STANDARD_GRAVITY_M_PER_S2 + 1);
-    const isTiltError = isAccelerating && loadErrorG < verticalErrorG / 2;
+    const isSteadyOffset =
+      isAccelerating &&
+      vec3.distance(force, this.previousForceNedMPerS2) < GATE_SIGMAS * sigmaMPerS2;
+    const isTiltError = isSteadyOffset && loadErrorG < verticalErrorG / 2;
     const tiltErrorS = this.tiltErrorTimer.update(isTiltError, durationS);
-    const parkedS = this.parkedTimer.update(isAccelerating && isParked, durationS);
+    const parkedS = this.parkedTimer.update(isSteadyOffset && isParked, durationS);
     if (tiltErrorS >= TILT_ERROR_DURATION_S || parkedS >= PARKED_TILT_ERROR_DURATION_S) {
       this.initializer.levelOnForce(force);
       this.initializer.resetVelocityToRest();

@@ -5,41 +5,70 @@ import { GYRO_BIAS } from '../filter/errorState';
 import type { NavigationFilter } from '../filter/NavigationFilter';
 import { SparseRow } from '../filter/SparseRow';
 import type { InertialStep } from '../filter/StrapdownIntegrator';
+import type { MotionStatistics } from '../monitors/MotionStatistics';
 import { createVector } from '../vectors';
 
 const INTERVAL_S = 1;
 const SIGMA_RAD_PER_S = 0.1 * RADIANS_PER_DEGREE;
+const MAX_RATE_DEVIATION_RAD_PER_S = 0.3 * RADIANS_PER_DEGREE;
+/** The force turns by this between its fast and slow average when tilting at about 0.3°/s. */
+const MAX_FORCE_CHANGE_M_PER_S2 = 0.06;
+const MAX_BIAS_RAD_PER_S = 5 * RADIANS_PER_DEGREE;
 const GATE_SIGMAS = 3;
-/** The gate allows for a bias well beyond the prior, such as a raw iOS gyro may have. */
-const FIRST_GATE_SIGMAS = 8;
+/** After this many rejections the bias has changed, as when the system recalibrates the gyro. */
+const MAX_REJECTION_COUNT = 2;
 
 /** A device at rest does not rotate, so its mean rate is the gyro bias. */
 export class ZeroRateAiding {
   private durationS = 0;
-  private hasFused = false;
+  private rejectionCount = 0;
   private readonly rotationRad = createVector();
   private readonly jacobian = new SparseRow();
 
-  constructor(private readonly filter: NavigationFilter) {}
+  constructor(
+    private readonly filter: NavigationFilter,
+    private readonly motion: MotionStatistics,
+  ) {}
 
-  update(step: InertialStep, isAtRest: boolean): void {
-    if (isAtRest) {
+  /** `isStationary` tells that the device is not travelling; it may still be turned by hand. */
+  update(step: InertialStep, isStationary: boolean): void {
+    if (isStationary && this.isSteady()) {
       vec3.scaleAndAdd(this.rotationRad, this.rotationRad, step.rateDeviceRadPerS, step.durationS);
       this.durationS += step.durationS;
       if (this.durationS < INTERVAL_S) return;
-      this.fuseMeanRate();
+      this.fuseMeanRate(vec3.scale(this.rotationRad, this.rotationRad, 1 / this.durationS));
+    } else {
+      this.rejectionCount = 0;
     }
     this.durationS = 0;
     vec3.zero(this.rotationRad);
   }
 
-  private fuseMeanRate(): void {
-    const gateSigmas = this.hasFused ? GATE_SIGMAS : FIRST_GATE_SIGMAS;
-    for (let axis = 0; axis < 3; axis++) {
-      this.jacobian.clear().addTerm(GYRO_BIAS + axis, 1);
-      const rateRadPerS = this.rotationRad[axis] / this.durationS;
-      this.filter.fuseMeasurement(this.jacobian, rateRadPerS, SIGMA_RAD_PER_S, gateSigmas);
+  private isSteady(): boolean {
+    const { motion } = this;
+    return (
+      motion.getRateDeviationRadPerS() < MAX_RATE_DEVIATION_RAD_PER_S &&
+      vec3.length(motion.slowRateRadPerS) < MAX_BIAS_RAD_PER_S &&
+      vec3.distance(motion.forceMPerS2, motion.slowForceMPerS2) < MAX_FORCE_CHANGE_M_PER_S2
+    );
+  }
+
+  private fuseMeanRate(rateRadPerS: vec3): void {
+    const { filter, jacobian } = this;
+    if (this.rejectionCount >= MAX_REJECTION_COUNT) {
+      filter.covariance.resetStates(GYRO_BIAS, 3, vec3.length(rateRadPerS) + SIGMA_RAD_PER_S);
     }
-    this.hasFused = true;
+    let isRejected = false;
+    for (let axis = 0; axis < 3; axis++) {
+      jacobian.clear().addTerm(GYRO_BIAS + axis, 1);
+      const sigmas = filter.fuseMeasurement(
+        jacobian,
+        rateRadPerS[axis],
+        SIGMA_RAD_PER_S,
+        GATE_SIGMAS,
+      );
+      isRejected ||= sigmas > GATE_SIGMAS;
+    }
+    this.rejectionCount = isRejected ? this.rejectionCount + 1 : 0;
   }
 }

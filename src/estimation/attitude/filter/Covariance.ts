@@ -38,7 +38,7 @@ export class Covariance {
     }
   }
 
-  /** Applies the transition `state[index] += terms · state`. `terms` must not contain `index`. */
+  /** Applies the transition `state[index] += terms · state`. */
   applyTransition(index: number, terms: SparseRow): void {
     const termsVariance = this.projectOnto(terms);
     const { projection, rows } = this;

@@ -13,8 +13,9 @@ import {
   MEAN_AIRSPEED,
   MOUNT_PITCH,
   MOUNT_YAW,
-  WIND,
+  GROUND_VELOCITY,
 } from './errorState';
+import type { DeferredPriors } from './DeferredPriors';
 import type { NavigationFilter } from './NavigationFilter';
 import { SparseRow } from './SparseRow';
 
@@ -24,16 +25,15 @@ const HEADING_SIGMA_RAD = 0.3;
 const GYRO_BIAS_SIGMA_RAD_PER_S = 0.01;
 const ACCELEROMETER_BIAS_SIGMA_M_PER_S2 = 0.08;
 const GPS_LATENCY_SIGMA_S = 0.3;
-const MOUNT_YAW_SIGMA_RAD = 0.1;
 const MOUNT_PITCH_SIGMA_RAD = 0.15;
 const VELOCITY_SIGMA_M_PER_S = 3;
 const REST_VELOCITY_SIGMA_M_PER_S = 0.5;
 const WIND_SIGMA_M_PER_S = 10;
 const AIRSPEED_SIGMA_M_PER_S = 20;
 
+const RECOVERY_SIGMA_SHARE = 0.5;
+
 const TYPICAL_GPS_LATENCY_S = 0.6;
-/** Assumed in flight until GPS or a turn shows the airspeed. */
-export const TYPICAL_AIRSPEED_M_PER_S = 50;
 /** Horizontal acceleration that the load factor cannot rule out. */
 const HIDDEN_ACCELERATION_M_PER_S2 = 0.25 * STANDARD_GRAVITY_M_PER_S2;
 const HISTORY_DURATION_S = 2;
@@ -47,6 +47,7 @@ export class FilterInitializer {
   constructor(
     private readonly filter: NavigationFilter,
     private readonly flightAxes: FlightAxes,
+    private readonly deferredPriors: DeferredPriors,
   ) {}
 
   resetSensorErrors(): void {
@@ -63,7 +64,8 @@ export class FilterInitializer {
     const { filter } = this;
     filter.mountYawRad = 0;
     filter.mountPitchRad = mountPitchRad;
-    filter.covariance.resetStates(MOUNT_YAW, 1, MOUNT_YAW_SIGMA_RAD);
+    filter.covariance.resetStates(MOUNT_YAW, 1, 0);
+    this.deferredPriors.isMountYawDeferred = true;
     filter.covariance.resetStates(MOUNT_PITCH, 1, MOUNT_PITCH_SIGMA_RAD);
   }
 
@@ -99,15 +101,23 @@ export class FilterInitializer {
     covariance.resetStates(ATTITUDE, 2, TILT_SIGMA_RAD);
   }
 
+  /** Lets the tilt and the gyro bias move again after an unexplained disagreement. */
+  increaseUncertainty(): void {
+    const { covariance } = this.filter;
+    covariance.addVariance(ATTITUDE, 2, (RECOVERY_SIGMA_SHARE * TILT_SIGMA_RAD) ** 2);
+    covariance.addVariance(GYRO_BIAS, 3, (RECOVERY_SIGMA_SHARE * GYRO_BIAS_SIGMA_RAD_PER_S) ** 2);
+  }
+
   resetVelocityToRest(): void {
     const { filter } = this;
     vec3.zero(filter.airVelocityNedMPerS);
     filter.covariance.resetStates(AIR_VELOCITY, 3, REST_VELOCITY_SIGMA_M_PER_S);
-    this.resetWind(0);
+    vec3.zero(filter.groundVelocityNedMPerS);
+    filter.covariance.resetStates(GROUND_VELOCITY, 2, 0);
   }
 
-  /** Sets the air velocity to `speedMPerS`, poorly known, along the direction of flight. */
-  resetAirVelocity(speedMPerS: number): void {
+  /** Sets the air velocity to `speedMPerS` along the direction of flight. */
+  resetAirVelocity(speedMPerS: number, source: 'gps' | 'assumed'): void {
     const { filter, noseNed, row, vector } = this;
     const { covariance } = filter;
     const axes = this.flightAxes.update();
@@ -115,8 +125,13 @@ export class FilterInitializer {
     vec3.scale(filter.airVelocityNedMPerS, noseNed, speedMPerS);
     covariance.resetStates(AIR_VELOCITY, 3, VELOCITY_SIGMA_M_PER_S);
     this.resetMeanAirspeed(speedMPerS);
-    row.clear().addVector(AIR_VELOCITY, noseNed).addTerm(MEAN_AIRSPEED, 1);
-    covariance.addNoise(row, AIRSPEED_SIGMA_M_PER_S ** 2);
+    this.deferredPriors.isAirspeedDeferred = source === 'assumed';
+    if (source === 'gps') {
+      covariance.addNoise(
+        row.clear().addVector(AIR_VELOCITY, noseNed),
+        AIRSPEED_SIGMA_M_PER_S ** 2,
+      );
+    }
 
     // An error in a mount angle is an error in the direction of this velocity.
     const rightNed = axes.transformToNed(createVector(), vec3.set(vector, 0, -speedMPerS, 0));
@@ -134,22 +149,33 @@ export class FilterInitializer {
     this.filter.covariance.resetStates(HEADING, 1, HEADING_SIGMA_RAD);
   }
 
+  /** Sets the ground velocity to the air velocity, errors included. */
+  resetWindToCalm(): void {
+    const { filter, row } = this;
+    const velocity = filter.airVelocityNedMPerS;
+    vec3.set(filter.groundVelocityNedMPerS, velocity[0], velocity[1], 0);
+    filter.covariance.resetStates(GROUND_VELOCITY, 2, 0);
+    row.clear().addTerm(AIR_VELOCITY, 1).addTerm(HEADING, -velocity[1]);
+    filter.covariance.applyTransition(GROUND_VELOCITY, row);
+    row
+      .clear()
+      .addTerm(AIR_VELOCITY + 1, 1)
+      .addTerm(HEADING, velocity[0]);
+    filter.covariance.applyTransition(GROUND_VELOCITY + 1, row);
+  }
+
   resetWindToUnknown(): void {
-    this.resetWind(WIND_SIGMA_M_PER_S);
+    this.resetWindToCalm();
+    this.filter.covariance.addVariance(GROUND_VELOCITY, 2, WIND_SIGMA_M_PER_S ** 2);
   }
 
   /** At take-off the ground velocity stays as it is, and the wind becomes unknown. */
   releaseWind(): void {
-    this.filter.addWindVariance(WIND_SIGMA_M_PER_S ** 2);
+    this.filter.covariance.addVariance(AIR_VELOCITY, 2, WIND_SIGMA_M_PER_S ** 2);
   }
 
   resetMeanAirspeed(speedMPerS: number): void {
     this.filter.meanAirspeedMPerS = speedMPerS;
     this.filter.covariance.resetStates(MEAN_AIRSPEED, 1, VELOCITY_SIGMA_M_PER_S);
-  }
-
-  private resetWind(sigmaMPerS: number): void {
-    vec3.zero(this.filter.windNedMPerS);
-    this.filter.covariance.resetStates(WIND, 2, sigmaMPerS);
   }
 }

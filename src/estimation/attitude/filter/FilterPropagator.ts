@@ -8,6 +8,7 @@ import {
   ALTITUDE,
   ATTITUDE,
   GPS_LATENCY,
+  GROUND_VELOCITY,
   GYRO_BIAS,
   MEAN_AIRSPEED,
   MOUNT_PITCH,
@@ -26,7 +27,7 @@ const ACCELEROMETER_BIAS_NOISE_M_PER_S2 = 3e-4;
 const ALTITUDE_NOISE_M = 0.2;
 const GPS_LATENCY_NOISE_S = 0.001;
 const MOUNT_YAW_NOISE_RAD = 1e-4;
-const MOUNT_PITCH_NOISE_RAD = 0.001;
+const MOUNT_PITCH_NOISE_RAD = 0.002;
 const MEAN_AIRSPEED_NOISE_M_PER_S = 0.3;
 const RANDOM_WALKS = [
   { firstIndex: GYRO_BIAS, stateCount: 3, noise: GYRO_BIAS_NOISE_RAD_PER_S },
@@ -41,8 +42,8 @@ const RANDOM_WALKS = [
 /** Scale and cross-axis error of the gyro: attitude noise in rad/√s per rad/s of rate. */
 const RATE_NOISE_SQRT_S = 0.006;
 /** Noise density per unit of vibration RMS. White noise sampled at 100 Hz would give 0.1 √s. */
-const GYRO_VIBRATION_NOISE_SQRT_S = 0.03;
-const ACCELEROMETER_VIBRATION_NOISE_SQRT_S = 0.03;
+const GYRO_VIBRATION_NOISE_SQRT_S = 0.04;
+const ACCELEROMETER_VIBRATION_NOISE_SQRT_S = 0.04;
 /** Unmeasured angular acceleration and jerk between two samples. Matters only across a gap. */
 const GAP_ANGULAR_ACCELERATION_RAD_PER_S2 = 0.05;
 const GAP_JERK_M_PER_S3 = 1;
@@ -62,10 +63,11 @@ export class FilterPropagator {
 
   propagate(step: InertialStep, vibration: VibrationLevels, isInFlight: boolean): void {
     this.propagateNominalState(step);
-    this.propagateErrors(step.durationS);
+    this.propagateErrors(step);
     this.addSensorNoise(step, vibration);
     this.addRandomWalks(step.durationS);
-    if (isInFlight) this.filter.addWindVariance(WIND_NOISE_M_PER_S ** 2 * step.durationS);
+    if (isInFlight)
+      this.filter.covariance.addVariance(AIR_VELOCITY, 2, WIND_NOISE_M_PER_S ** 2 * step.durationS);
   }
 
   private propagateNominalState({ durationS, forceNedMPerS2 }: InertialStep): void {
@@ -75,6 +77,8 @@ export class FilterPropagator {
     accelerationNedMPerS2[2] += STANDARD_GRAVITY_M_PER_S2;
     filter.altitudeM -= (velocity[2] + (accelerationNedMPerS2[2] * durationS) / 2) * durationS;
     vec3.scaleAndAdd(velocity, velocity, accelerationNedMPerS2, durationS);
+    filter.groundVelocityNedMPerS[0] += accelerationNedMPerS2[0] * durationS;
+    filter.groundVelocityNedMPerS[1] += accelerationNedMPerS2[1] * durationS;
     filter.velocityHistory.addStep(durationS, accelerationNedMPerS2);
   }
 
@@ -84,7 +88,7 @@ export class FilterPropagator {
    * velocity' = g × attitude − u × (R · gyro bias) − R · accelerometer bias
    * attitude' = −R · gyro bias
    */
-  private propagateErrors(durationS: number): void {
+  private propagateErrors({ durationS, forceNedMPerS2: force }: InertialStep): void {
     const { row } = this;
     const { covariance, airVelocityNedMPerS: velocity } = this.filter;
     const rotation = mat3.fromQuat(this.deviceToNed, this.filter.deviceToNed);
@@ -92,6 +96,19 @@ export class FilterPropagator {
     row.clear().addTerm(AIR_VELOCITY + 2, -durationS);
     row.addTerm(ATTITUDE, -velocity[1] * durationS).addTerm(ATTITUDE + 1, velocity[0] * durationS);
     covariance.applyTransition(ALTITUDE, row);
+
+    for (let axis = 0; axis < 2; axis++) {
+      const next = (axis + 1) % 3;
+      const last = (axis + 2) % 3;
+      row
+        .clear()
+        .addTerm(ATTITUDE + next, force[last] * durationS)
+        .addTerm(ATTITUDE + last, -force[next] * durationS);
+      for (let deviceAxis = 0; deviceAxis < 3; deviceAxis++) {
+        row.addTerm(ACCELEROMETER_BIAS + deviceAxis, -rotation[3 * deviceAxis + axis] * durationS);
+      }
+      covariance.applyTransition(GROUND_VELOCITY + axis, row);
+    }
 
     for (let axis = 0; axis < 3; axis++) {
       const next = (axis + 1) % 3;
@@ -135,11 +152,7 @@ export class FilterPropagator {
     const velocityDensity =
       VELOCITY_NOISE_M_PER_S ** 2 + (ACCELEROMETER_VIBRATION_NOISE_SQRT_S * forceRmsMPerS2) ** 2;
     const velocityGapVariance = (gapForceMPerS2 ** 2 + forceRmsMPerS2 ** 2) * longestIntervalS ** 2;
-    this.filter.covariance.addVariance(
-      AIR_VELOCITY,
-      3,
-      velocityDensity * durationS + velocityGapVariance,
-    );
+    this.filter.addVelocityVariance(velocityDensity * durationS + velocityGapVariance);
   }
 
   private addRandomWalks(durationS: number): void {

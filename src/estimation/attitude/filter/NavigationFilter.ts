@@ -13,7 +13,7 @@ import {
   MEAN_AIRSPEED,
   MOUNT_PITCH,
   MOUNT_YAW,
-  WIND,
+  GROUND_VELOCITY,
 } from './errorState';
 import { SparseRow } from './SparseRow';
 import { VelocityHistory } from './VelocityHistory';
@@ -28,8 +28,8 @@ export class NavigationFilter {
   readonly airVelocityNedMPerS = createVector();
   readonly gyroBiasRadPerS = createVector();
   readonly accelerometerBiasMPerS2 = createVector();
-  /** The down component stays 0. */
-  readonly windNedMPerS = createVector();
+  /** Horizontal: the down component stays 0. Less the air velocity, it is the wind. */
+  readonly groundVelocityNedMPerS = createVector();
   altitudeM = 0;
   gpsLatencyS = 0;
   /** Yaw and pitch of the mount axes relative to the direction of flight. */
@@ -78,7 +78,6 @@ export class NavigationFilter {
     setFromRotationVector(correction, vec3.set(correctionRad, northRad, eastRad, downRad));
     quat.normalize(deviceToNed, quat.multiply(deviceToNed, correction, deviceToNed));
     vec3.transformQuat(this.airVelocityNedMPerS, this.airVelocityNedMPerS, correction);
-    this.magneticBearingRad += downRad;
     if (Math.abs(downRad) < MIN_COVARIANCE_ROTATION_RAD) return;
     covariance.rotateHorizontalStates(ATTITUDE, downRad);
     covariance.rotateHorizontalStates(AIR_VELOCITY, downRad);
@@ -101,13 +100,11 @@ export class NavigationFilter {
     }
   }
 
-  /** Adds `variance` for a change of wind, which leaves the ground velocity as it is. */
-  addWindVariance(variance: number): void {
-    for (let axis = 0; axis < 2; axis++) {
-      this.noiseDirection
-        .clear()
-        .addTerm(WIND + axis, 1)
-        .addTerm(AIR_VELOCITY + axis, -1);
+  /** Adds `variance` along each axis for an acceleration that the accelerometer missed. */
+  addVelocityVariance(variance: number): void {
+    for (let axis = 0; axis < 3; axis++) {
+      this.noiseDirection.clear().addTerm(AIR_VELOCITY + axis, 1);
+      if (axis < 2) this.noiseDirection.addTerm(GROUND_VELOCITY + axis, 1);
       this.covariance.addNoise(this.noiseDirection, variance);
     }
   }
@@ -130,13 +127,27 @@ export class NavigationFilter {
       this.gyroBiasRadPerS[axis] += scale * error[GYRO_BIAS + axis];
       this.accelerometerBiasMPerS2[axis] += scale * error[ACCELEROMETER_BIAS + axis];
     }
-    this.windNedMPerS[0] += scale * error[WIND];
-    this.windNedMPerS[1] += scale * error[WIND + 1];
+    this.groundVelocityNedMPerS[0] += scale * error[GROUND_VELOCITY];
+    this.groundVelocityNedMPerS[1] += scale * error[GROUND_VELOCITY + 1];
     this.altitudeM += scale * error[ALTITUDE];
     this.gpsLatencyS += scale * error[GPS_LATENCY];
     this.mountYawRad += scale * error[MOUNT_YAW];
     this.mountPitchRad += scale * error[MOUNT_PITCH];
     this.meanAirspeedMPerS += scale * error[MEAN_AIRSPEED];
     this.magneticBearingRad += scale * error[MAGNETIC_BEARING];
+    this.relinearizeMountYaw(scale * error[AIR_VELOCITY], scale * error[AIR_VELOCITY + 1]);
+  }
+
+  /**
+   * A mount yaw error is a sideways velocity error in proportion to the speed. Unless the covariance
+   * follows a change of the estimated speed, the filter takes that change as evidence about the yaw.
+   */
+  private relinearizeMountYaw(northChangeMPerS: number, eastChangeMPerS: number): void {
+    const { covariance, noiseDirection: terms } = this;
+    covariance.applyTransition(AIR_VELOCITY, terms.clear().addTerm(MOUNT_YAW, eastChangeMPerS));
+    covariance.applyTransition(
+      AIR_VELOCITY + 1,
+      terms.clear().addTerm(MOUNT_YAW, -northChangeMPerS),
+    );
   }
 }

@@ -1,5 +1,6 @@
 import { quat, vec3 } from 'gl-matrix';
 
+import { RADIANS_PER_DEGREE } from '../../../utils/angles';
 import { STANDARD_GRAVITY_M_PER_S2 } from '../../../utils/units';
 import type { AccelerometerSample, GyroSample } from '../../samples';
 import { createRotation, createVector, setFromRotationVector } from '../vectors';
@@ -7,6 +8,8 @@ import type { NavigationFilter } from './NavigationFilter';
 
 /** Just under 0.1 s, so that timestamp jitter does not delay a step by one sample. */
 const STEP_DURATION_S = 0.095;
+/** A fast rotation ends a step early, so that the monitors see it before it grows large. */
+const MAX_STEP_ROTATION_RAD = 2 * RADIANS_PER_DEGREE;
 /** The attitude is extrapolated to an accelerometer sample's time by at most this. */
 const MAX_STREAM_SKEW_S = 0.1;
 
@@ -24,12 +27,14 @@ export class InertialStep {
 /** Integrates every gyro sample into the attitude, and averages both sensors into steps. */
 export class StrapdownIntegrator {
   readonly step = new InertialStep();
+  /** Of the latest gyro sample. */
+  readonly rateRadPerS = createVector();
+  gyroTimestampS = 0;
 
-  private gyroTimestampS = 0;
   private gyroDurationS = 0;
   private accelerometerDurationS = 0;
   private longestIntervalS = 0;
-  private readonly rateRadPerS = createVector();
+
   private readonly rateSumRad = createVector();
   private readonly forceSumDeviceMPerS = createVector();
   private readonly forceSumNedMPerS = createVector();
@@ -57,9 +62,18 @@ export class StrapdownIntegrator {
     this.gyroTimestampS = sample.timestampS;
     this.gyroDurationS += intervalS;
     if (intervalS > this.longestIntervalS) this.longestIntervalS = intervalS;
-    if (this.gyroDurationS < STEP_DURATION_S) return false;
-    this.completeStep();
-    return true;
+    const isComplete =
+      this.gyroDurationS >= STEP_DURATION_S ||
+      vec3.squaredLength(this.rateSumRad) > MAX_STEP_ROTATION_RAD ** 2;
+    if (isComplete) this.completeStep();
+    return isComplete;
+  }
+
+  /** The true rate may have been twice the clipped one for `intervalS`. */
+  registerSaturation(intervalS: number): void {
+    const missedRad = vec3.length(this.rateRadPerS) * intervalS;
+    // Consecutive misses add up linearly, not as independent noise.
+    this.filter.addAttitudeVariance(2 * this.filter.getTiltSigmaRad() * missedRad + missedRad ** 2);
   }
 
   addAccelerometerSample(sample: AccelerometerSample, intervalS: number): void {

@@ -2,8 +2,9 @@ import { vec3, type ReadonlyVec3 } from 'gl-matrix';
 
 import { createVector } from '../vectors';
 
-/** Covers over 2.5 s of filter steps, which exceeds any GPS latency. */
+/** Together these cover over 2.5 s, which exceeds any GPS latency. */
 const CAPACITY = 32;
+const MIN_ENTRY_DURATION_S = 0.08;
 const ORIGIN: ReadonlyVec3 = [0, 0, 0];
 
 /** A ring buffer of recent accelerations, for comparing a delayed GPS fix with a past velocity. */
@@ -21,10 +22,14 @@ export class VelocityHistory {
   }
 
   addStep(durationS: number, accelerationNedMPerS2: ReadonlyVec3): void {
-    this.newestIndex = (this.newestIndex + 1) % CAPACITY;
+    if (this.entries[this.newestIndex].durationS >= MIN_ENTRY_DURATION_S) {
+      this.newestIndex = (this.newestIndex + 1) % CAPACITY;
+      this.entries[this.newestIndex].durationS = 0;
+    }
     const entry = this.entries[this.newestIndex];
-    entry.durationS = durationS;
-    vec3.copy(entry.accelerationNedMPerS2, accelerationNedMPerS2);
+    entry.durationS += durationS;
+    const mean = entry.accelerationNedMPerS2;
+    vec3.lerp(mean, mean, accelerationNedMPerS2, durationS / entry.durationS);
   }
 
   /** Sets `out` to the change in NED velocity over the last `ageS`. */

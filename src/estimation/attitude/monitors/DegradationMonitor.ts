@@ -3,10 +3,10 @@ import type { AttitudeSolver } from '../AttitudeSolver';
 import type { DegradedReason } from '../types';
 import type { InertialSensorMonitor } from './InertialSensorMonitor';
 
-const MAX_VALID_TILT_SIGMA_RAD = 2 * RADIANS_PER_DEGREE;
-/** Once valid, the horizon stays so up to this. */
-const DEGRADING_TILT_SIGMA_RAD = 2.5 * RADIANS_PER_DEGREE;
-const MAX_MEAN_SQUARED_INNOVATION = 4;
+/** Less than half of the 5° at which a horizon misleads. */
+const MAX_CONVERGED_SIGMA_RAD = 2.4 * RADIANS_PER_DEGREE;
+/** Once converged, the filter stays so up to this. */
+const MIN_DIVERGED_SIGMA_RAD = 3 * RADIANS_PER_DEGREE;
 /** A reason is shown for this long after its cause has ended, so that the flag cannot flicker. */
 const HOLD_DURATION_S = 2;
 
@@ -18,42 +18,45 @@ export class DegradationMonitor {
   private hasConverged = false;
   private wasSaturated = false;
 
-  reset(): void {
-    this.reason = 'converging';
-    this.holdRemainingS = 0;
-    this.hasConverged = false;
-  }
+  constructor(
+    private readonly solver: AttitudeSolver,
+    private readonly sensors: InertialSensorMonitor,
+  ) {}
 
   /** The flag stays until the filter has converged again. */
   registerSaturation(): void {
     this.wasSaturated = true;
+    this.reason = 'gyroSaturated';
+    this.holdRemainingS = HOLD_DURATION_S;
   }
 
-  update(durationS: number, solver: AttitudeSolver, sensors: InertialSensorMonitor): void {
-    const limitRad = this.hasConverged ? DEGRADING_TILT_SIGMA_RAD : MAX_VALID_TILT_SIGMA_RAD;
+  update(durationS: number): void {
+    const { solver } = this;
+    const limitRad = this.hasConverged ? MIN_DIVERGED_SIGMA_RAD : MAX_CONVERGED_SIGMA_RAD;
     this.hasConverged =
-      solver.filter.getTiltSigmaRad() < limitRad &&
-      solver.flightDirectionAiding.meanSquaredInnovation < MAX_MEAN_SQUARED_INNOVATION;
+      !solver.isLeveling &&
+      solver.getHorizonSigmaRad() < limitRad &&
+      !solver.flightDirectionAiding.innovations.isHigh();
     if (this.hasConverged) this.wasSaturated = false;
 
-    const cause = this.findCause(solver, sensors);
+    const cause = this.findCause();
     this.holdRemainingS -= durationS;
-    if (cause !== null && (cause === this.reason || this.reason === null)) {
-      this.holdRemainingS = HOLD_DURATION_S;
-    }
-    if (this.reason === null || this.holdRemainingS <= 0) {
+    if (cause === this.reason || this.reason === null || this.holdRemainingS <= 0) {
       this.reason = cause;
       this.holdRemainingS = HOLD_DURATION_S;
     }
   }
 
-  private findCause(solver: AttitudeSolver, sensors: InertialSensorMonitor): DegradedReason | null {
+  private findCause(): DegradedReason | null {
+    const { sensors, solver } = this;
     if (this.wasSaturated) return 'gyroSaturated';
     if (sensors.hasLowRate()) return 'lowSampleRate';
     if (sensors.hasExcessiveVibration()) return 'highVibration';
     if (solver.deviceMotion.isAbrupt) return 'abruptMotion';
     if (solver.gpsAiding.consistency.isInconsistent) return 'gpsInconsistent';
     if (this.hasConverged) return null;
-    return solver.flightPhase.isInFlight && !solver.gpsAiding.isActive() ? 'unaided' : 'converging';
+    return solver.flightPhase.isInFlight && solver.groundSpeedMPerS === null
+      ? 'unaided'
+      : 'converging';
   }
 }

@@ -22,9 +22,13 @@ const MIN_ABRUPT_FLOW_RATE_RAD_PER_S = 12 * RADIANS_PER_DEGREE;
 const ABRUPT_FLOW_RATE_RMS_FACTOR = 4;
 const TURBULENCE_TIME_CONSTANT_S = 20;
 
+const MIN_ABRUPT_LATERAL_LOAD_G = 0.15;
+const ABRUPT_LATERAL_LOAD_TURBULENCE_FACTOR = 2;
+
 const MAX_FLOW_ANGLE_RAD = 25 * RADIANS_PER_DEGREE;
 const MAX_LATERAL_LOAD_G = 0.5;
 const MIN_DISPLACED_DURATION_S = 0.3;
+const MIN_RESTORED_DURATION_S = 1;
 
 const MAX_SETTLED_RATE_DEVIATION_RAD_PER_S = 8 * RADIANS_PER_DEGREE;
 const MIN_SETTLED_DURATION_S = 1.5;
@@ -41,7 +45,7 @@ export class DeviceMotionMonitor {
 
   private meanSquaredFlowRate = 0;
   private readonly flowRateRadPerS = createVector();
-  private readonly displacedTimer = new ConditionTimer();
+  private readonly changeTimer = new ConditionTimer();
   private readonly settledTimer = new ConditionTimer();
   private readonly vector = createVector();
   private readonly acceleration = createVector();
@@ -56,7 +60,7 @@ export class DeviceMotionMonitor {
     this.isAbrupt = false;
     this.isDisplaced = false;
     vec3.zero(this.flowRateRadPerS);
-    this.displacedTimer.reset();
+    this.changeTimer.reset();
     this.settledTimer.reset();
   }
 
@@ -71,12 +75,15 @@ export class DeviceMotionMonitor {
       Math.abs(motion.loadG - 1) < MAX_LOAD_ERROR_G;
 
     const isFlowRateHigh = this.detectHighFlowRate(step, airspeedMPerS);
-    this.isAbrupt = isNormalFlight && isFlowRateHigh;
+    this.isAbrupt = isNormalFlight && (isFlowRateHigh || this.hasLateralLoadJumped());
     const isMisaligned = (isNormalFlight || this.isDisplaced) && this.isMisaligned();
-    this.isDisplaced =
-      this.displacedTimer.update(isMisaligned, durationS) >= MIN_DISPLACED_DURATION_S;
+    const minDurationS = this.isDisplaced ? MIN_RESTORED_DURATION_S : MIN_DISPLACED_DURATION_S;
+    if (this.changeTimer.update(isMisaligned !== this.isDisplaced, durationS) >= minDurationS) {
+      this.isDisplaced = isMisaligned;
+      this.changeTimer.reset();
+    }
     const isSteady = motion.getRateDeviationRadPerS() < MAX_SETTLED_RATE_DEVIATION_RAD_PER_S;
-    this.settledTimer.update(this.isDisplaced && isSteady && !isFlowRateHigh, durationS);
+    this.settledTimer.update(this.isDisplaced && isMisaligned && isSteady, durationS);
   }
 
   /** The device has come to rest in a new position. */
@@ -105,6 +112,16 @@ export class DeviceMotionMonitor {
       computeLowPassGain(step.durationS, TURBULENCE_TIME_CONSTANT_S) *
       (Math.min(squaredRate, squaredLimit) - this.meanSquaredFlowRate);
     return squaredRate > squaredLimit;
+  }
+
+  /** Turning the device about the nose leaves the airflow as it was, but moves the lift sideways. */
+  private hasLateralLoadJumped(): boolean {
+    const { motion, vector } = this;
+    vec3.subtract(vector, motion.forceMPerS2, motion.slowForceMPerS2);
+    const changeG =
+      this.flightAxes.transformFromDevice(vector, vector)[1] / STANDARD_GRAVITY_M_PER_S2;
+    const turbulenceLimitG = ABRUPT_LATERAL_LOAD_TURBULENCE_FACTOR * motion.getTurbulenceG();
+    return Math.abs(changeG) > Math.max(MIN_ABRUPT_LATERAL_LOAD_G, turbulenceLimitG);
   }
 
   private isMisaligned(): boolean {

@@ -82,7 +82,9 @@ export class FlightPhaseMonitor {
   }
 
   private updateFromGps(durationS: number, groundSpeedMPerS: number): void {
-    const isSlow = groundSpeedMPerS < MAX_LANDED_SPEED_M_PER_S;
+    // The ground speed is also low on a vertical flight path.
+    const isSlow =
+      Math.hypot(groundSpeedMPerS, this.filter.airVelocityNedMPerS[2]) < MAX_LANDED_SPEED_M_PER_S;
     if (groundSpeedMPerS > MIN_FLIGHT_SPEED_M_PER_S) this.isConfirmedByGps = true;
     if (this.landedTimer.update(isSlow, durationS) >= LANDED_DURATION_S) {
       this.isConfirmedByGps = false;

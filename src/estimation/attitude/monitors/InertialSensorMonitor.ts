@@ -2,8 +2,8 @@ import { RADIANS_PER_DEGREE } from '../../../utils/angles';
 import type { FailedReason } from '../types';
 import { SensorStreamMonitor } from './SensorStreamMonitor';
 
-/** Phones' gyros measure up to 1,000 or 2,000°/s. */
-const GYRO_SATURATION_RAD_PER_S = 990 * RADIANS_PER_DEGREE;
+/** A gyro's range is 250°/s or more. */
+const GYRO_SATURATION_RAD_PER_S = 240 * RADIANS_PER_DEGREE;
 const MAX_PLAUSIBLE_RATE_RAD_PER_S = 5000 * RADIANS_PER_DEGREE;
 const MAX_PLAUSIBLE_LOAD_G = 40;
 

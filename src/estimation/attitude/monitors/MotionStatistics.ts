@@ -7,6 +7,7 @@ import { computeLowPassGain } from '../../airData/smoothing';
 
 const FAST_TIME_CONSTANT_S = 0.3;
 const SLOW_TIME_CONSTANT_S = 1.5;
+const TURBULENCE_TIME_CONSTANT_S = 10;
 
 /** Low-passed inertial measurements in device axes. They do not depend on the attitude. */
 export class MotionStatistics {
@@ -26,10 +27,7 @@ export class MotionStatistics {
   private elapsedS = 0;
   private loadVariance = 0;
   private rateVariance = 0;
-
-  reset(): void {
-    this.elapsedS = 0;
-  }
+  private turbulenceVariance = 0;
 
   addStep(step: InertialStep): void {
     // A plain mean at first, so that the initial values have no effect.
@@ -47,6 +45,9 @@ export class MotionStatistics {
     this.loadG = vec3.length(forceMPerS2) / STANDARD_GRAVITY_M_PER_S2;
     this.slowLoadG += slowGain * (this.loadG - this.slowLoadG);
     this.loadVariance += slowGain * ((this.loadG - this.slowLoadG) ** 2 - this.loadVariance);
+    this.turbulenceVariance +=
+      Math.max(meanGain, computeLowPassGain(step.durationS, TURBULENCE_TIME_CONSTANT_S)) *
+      (this.loadVariance - this.turbulenceVariance);
     this.rateVariance +=
       slowGain * (vec3.squaredDistance(rateRadPerS, slowRateRadPerS) - this.rateVariance);
     this.slowVerticalRateRadPerS =
@@ -55,6 +56,11 @@ export class MotionStatistics {
 
   getLoadDeviationG(): number {
     return Math.sqrt(this.loadVariance);
+  }
+
+  /** The longer-term mean of the load deviation. */
+  getTurbulenceG(): number {
+    return Math.sqrt(this.turbulenceVariance);
   }
 
   getRateDeviationRadPerS(): number {

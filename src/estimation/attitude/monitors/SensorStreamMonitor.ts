@@ -17,10 +17,11 @@ const MIN_NOISY_REVERSAL_SHARE = 0.3;
 export class SensorStreamMonitor {
   /** Time from the previous to the latest accepted sample. 0 at the start and after a gap. */
   intervalS = 0;
-  /** The latest accepted sample has a component at the limit of the sensor's range. */
+  /** The latest two samples have the same large peak, so the sensor is clipping. */
   isSaturated = false;
 
   private latest: VectorSample | null = null;
+  private previousPeak = 0;
   private changeX = 0;
   private changeY = 0;
   private changeZ = 0;
@@ -34,7 +35,7 @@ export class SensorStreamMonitor {
   private repeatCount = 0;
 
   /**
-   * @param saturationLimit A component of this magnitude may be clipped.
+   * @param saturationLimit The smallest range that the sensor may have.
    * @param plausibleLimit A component of this magnitude is corrupt.
    */
   constructor(
@@ -52,7 +53,8 @@ export class SensorStreamMonitor {
 
     this.outdatedSampleCount = 0;
     this.latest = sample;
-    this.isSaturated = peak >= this.saturationLimit;
+    this.isSaturated = peak >= this.saturationLimit && peak === this.previousPeak;
+    this.previousPeak = peak;
     this.intervalS = intervalS > 0 && intervalS <= MAX_SAMPLE_INTERVAL_S ? intervalS : 0;
     if (previous && this.intervalS > 0) this.updateStatistics(sample, previous);
     return true;

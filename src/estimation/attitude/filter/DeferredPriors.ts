@@ -1,0 +1,69 @@
+import { vec3 } from 'gl-matrix';
+
+import { RADIANS_PER_DEGREE } from '../../../utils/angles';
+import { DOWN, FORWARD, RIGHT, type FlightAxes } from '../FlightAxes';
+import type { MotionStatistics } from '../monitors/MotionStatistics';
+import { createVector } from '../vectors';
+import { AIR_VELOCITY, HEADING, MAGNETIC_BEARING, MEAN_AIRSPEED, MOUNT_YAW } from './errorState';
+import type { NavigationFilter } from './NavigationFilter';
+import { SparseRow } from './SparseRow';
+
+export const MOUNT_YAW_SIGMA_RAD = 0.15;
+const AIRSPEED_SIGMA_M_PER_S = 20;
+const MIN_BANK_RAD = 5 * RADIANS_PER_DEGREE;
+const MIN_TURN_RATE_RAD_PER_S = 2 * RADIANS_PER_DEGREE;
+
+/**
+ * Without GPS, straight flight says nothing about the mount yaw or the airspeed. A linearized
+ * filter would still learn both from gusts, and learn them wrongly. Their uncertainty therefore
+ * enters the covariance only with the first fix or the first turn.
+ */
+export class DeferredPriors {
+  isMountYawDeferred = true;
+  isAirspeedDeferred = false;
+
+  private readonly direction = new SparseRow();
+  private readonly vector = createVector();
+
+  constructor(
+    private readonly filter: NavigationFilter,
+    private readonly flightAxes: FlightAxes,
+    private readonly motion: MotionStatistics,
+  ) {}
+
+  /** `flightAxes` must be up to date. */
+  update(isGpsAided: boolean): void {
+    if (!this.isMountYawDeferred && !this.isAirspeedDeferred) return;
+    if (!isGpsAided && !this.isInTurn()) return;
+    if (this.isMountYawDeferred) this.addMountYawPrior();
+    if (this.isAirspeedDeferred) this.addAirspeedPrior();
+  }
+
+  private isInTurn(): boolean {
+    const bankSine = Math.abs(this.flightAxes.transformToNed(this.vector, RIGHT)[2]);
+    return (
+      bankSine > MIN_BANK_RAD + this.filter.getTiltSigmaRad() ||
+      Math.abs(this.motion.slowVerticalRateRadPerS) > MIN_TURN_RATE_RAD_PER_S
+    );
+  }
+
+  /** A mount yaw turns the device, and leaves the true velocity as it is. */
+  private addMountYawPrior(): void {
+    const velocityError = vec3.cross(this.vector, this.filter.airVelocityNedMPerS, DOWN);
+    this.direction
+      .clear()
+      .addTerm(MOUNT_YAW, 1)
+      .addTerm(HEADING, 1)
+      .addTerm(MAGNETIC_BEARING, 1)
+      .addVector(AIR_VELOCITY, velocityError);
+    this.filter.covariance.addNoise(this.direction, MOUNT_YAW_SIGMA_RAD ** 2);
+    this.isMountYawDeferred = false;
+  }
+
+  private addAirspeedPrior(): void {
+    const noseNed = this.flightAxes.transformToNed(this.vector, FORWARD);
+    this.direction.clear().addVector(AIR_VELOCITY, noseNed).addTerm(MEAN_AIRSPEED, 1);
+    this.filter.covariance.addNoise(this.direction, AIRSPEED_SIGMA_M_PER_S ** 2);
+    this.isAirspeedDeferred = false;
+  }
+}
