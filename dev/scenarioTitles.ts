@@ -46,6 +46,7 @@ export const SCENARIO_TITLES: Readonly<Record<ScenarioName, MenuEntry>> = {
   charging: ['Device', 'Charging'],
   lowStorage: ['Recordings', 'Low storage'],
   sampleRecordings: ['Recordings', 'Sample recordings'],
+  incompleteRecordings: ['Recordings', 'Incomplete recordings'],
   androidRecordings: ['Recordings', 'Android folder'],
   androidRevoked: ['Recordings', 'Folder revoked'],
   unreadableRecordings: ['Recordings', 'Unreadable storage'],

@@ -15,6 +15,7 @@ export interface Scenario {
   /** Default: enough for any recording. */
   readonly freeStorageBytes?: number;
   readonly hasSampleRecordings?: boolean;
+  readonly hasIncompleteRecordings?: boolean;
   /** Default: the Files app shows the documents, as on iOS. */
   readonly recordingStorage?: 'android' | 'androidRevoked' | 'unreadable';
 }
@@ -172,6 +173,7 @@ export const SCENARIOS = {
   microphoneDenied: { flight: LOCAL_FLIGHT, isMicrophoneDenied: true },
   lowStorage: { flight: LOCAL_FLIGHT, freeStorageBytes: 60e6 },
   sampleRecordings: { flight: LOCAL_FLIGHT, hasSampleRecordings: true },
+  incompleteRecordings: { flight: LOCAL_FLIGHT, hasIncompleteRecordings: true },
   androidRecordings: { ...PARKED_WITH_RECORDINGS, recordingStorage: 'android' },
   androidRevoked: { ...PARKED_WITH_RECORDINGS, recordingStorage: 'androidRevoked' },
   unreadableRecordings: { ...PARKED_WITH_RECORDINGS, recordingStorage: 'unreadable' },

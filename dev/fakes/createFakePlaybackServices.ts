@@ -1,6 +1,6 @@
 import type { PlaybackServices } from '../../src/services/playbackServices';
-import type { Scenario } from '../scenarios';
+import { FakeAudioPlayer } from './FakeAudioPlayer';
 
-export function createFakePlaybackServices(_scenario: Scenario): PlaybackServices {
-  return {};
+export function createFakePlaybackServices() {
+  return { audioPlayer: new FakeAudioPlayer() } satisfies PlaybackServices;
 }

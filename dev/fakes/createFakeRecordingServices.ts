@@ -4,6 +4,7 @@ import { FakeAudioRecorder } from './FakeAudioRecorder';
 import { FakeExternalDirectoryService } from './FakeExternalDirectoryService';
 import { FakeFileStorage } from './FakeFileStorage';
 import { FakeSharingService } from './FakeSharingService';
+import { writeIncompleteRecordings } from './incompleteRecordings';
 import { writeSampleRecordings } from './sampleRecordings';
 
 type RecordingScenario = Scenario & {
@@ -28,6 +29,7 @@ export function createFakeRecordingServices(scenario: RecordingScenario): FakeRe
   const microphonePermission = scenario.isMicrophoneDenied ? 'denied' : 'granted';
   const disk = { freeBytes: scenario.freeStorageBytes ?? DEFAULT_FREE_STORAGE_BYTES };
   if (scenario.hasSampleRecordings) writeSampleRecordings(documentFiles);
+  if (scenario.hasIncompleteRecordings) writeIncompleteRecordings(documentFiles);
   documentFiles.shouldFailReads = scenario.recordingStorage === 'unreadable';
   return {
     audioRecorder: new FakeAudioRecorder(microphonePermission, documentFiles),

@@ -18,6 +18,6 @@ export function createFakeServices(scenario: Scenario) {
     ...createFakeDeviceServices(scenario, isTabletWindow),
     ...createFakeMapServices(scenario),
     ...createFakeRecordingServices(scenario),
-    ...createFakePlaybackServices(scenario),
+    ...createFakePlaybackServices(),
   };
 }

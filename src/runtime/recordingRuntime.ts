@@ -1,5 +1,6 @@
 import type { FlightState } from '../estimation/flightState';
 import { i18n } from '../i18n';
+import { removeExportedFiles } from '../recording/export/exportRecording';
 import type { RecordedSettings } from '../recording/format/metadataEvents';
 import { ExternalCopies } from '../recording/library/ExternalCopies';
 import { RecordingLibrary } from '../recording/library/RecordingLibrary';
@@ -67,6 +68,7 @@ export function createRecordingRuntime(core: CoreRuntime, airports?: AirportRunt
     },
 
     start(): Unsubscribe {
+      removeExportedFiles(services.temporaryFiles);
       void refresh();
       return combineSubscriptions([
         recorder.subscribeToEvents((event) => announceRecorderEvent(core, event)),

@@ -60,7 +60,7 @@ export function formatSampleLine(row: SampleRow): string {
   return `${fields.join(',')}\n`;
 }
 
-function formatField(value: number | null, decimalCount: number): string {
+export function formatField(value: number | null, decimalCount: number): string {
   if (value === null || !Number.isFinite(value)) return '';
   const scale = 10 ** decimalCount;
   // Rounded first, because `toFixed` alone writes a small negative value as "-0.0".
