@@ -5,7 +5,7 @@ import type { MapAirport } from './mapUpdate';
 
 /** The corners of the pane are at most this many ring radii from its centre. */
 const VISIBLE_RADIUS_IN_RANGES = 4;
-const MAXIMUM_COUNT_PER_KIND = 50;
+const MAXIMUM_COUNT_PER_KIND = 200;
 
 /** Each kind leaves the map beyond a range at which it would crowd out the larger ones. */
 const KIND_LIMITS = [

@@ -7,7 +7,7 @@ import { TILE_LAYER_NAMES, type TileLayerName, type TownProperties } from '../ti
 import { createLabel, mixColors } from './styleParts';
 
 /** A town is named if it has this many thousand inhabitants at a resolution of 100 m a pixel. */
-const TOWN_THRESHOLD_THOUSANDS = 5;
+const TOWN_THRESHOLD_THOUSANDS = 8;
 
 export function createBaseMapStyle(colors: MapColors): StyleFunction {
   const water = new Fill({ color: colors.background });
@@ -43,7 +43,7 @@ function createTownStyle(town: FeatureLike, resolution: number, colors: MapColor
       sizePx: 12,
       // Lighter than an airport's code, and with a margin that keeps a conurbation sparse.
       font: '12px sans-serif',
-      padding: [22, 26, 22, 26],
+      padding: [10, 12, 10, 12],
     }),
   });
 }
