@@ -5,7 +5,8 @@ import type { InstrumentLayout } from './instrumentLayout';
 import { buildCenteredStyle } from './instrumentStyles';
 
 const HEIGHT = 36;
-const WING_ROOT_OFFSET = 48;
+/** Outside the pitch ladder's labels, so that a wing never covers one. */
+const WING_ROOT_OFFSET = 60;
 const THICKNESS = 7;
 
 export interface AircraftSymbolProps {

@@ -6,7 +6,6 @@ import { Horizon } from './Horizon';
 import type { InstrumentLayout } from './instrumentLayout';
 import { PitchLadder } from './PitchLadder';
 import type { ReadingsSource } from './readings';
-import { RollIndicator } from './RollIndicator';
 import { useAttitudeReadings } from './useAttitudeReadings';
 
 export interface AttitudeIndicatorProps {
@@ -51,7 +50,6 @@ export function AttitudeIndicator({
           layout={layout}
           areChevronsEnabled={areChevronsEnabled}
         />
-        <RollIndicator rollDeg={rollDeg} layout={layout} />
         <AircraftSymbol layout={layout} />
       </Animated.View>
       <Animated.View

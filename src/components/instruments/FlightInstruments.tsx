@@ -13,6 +13,7 @@ import { AttitudeIndicator } from './AttitudeIndicator';
 import { HeadingTape } from './HeadingTape';
 import type { InstrumentLayout } from './instrumentLayout';
 import type { ReadingsSource } from './readings';
+import { RollIndicator } from './RollIndicator';
 import { SlipIndicator } from './SlipIndicator';
 import { ALTITUDE_SCALES, SPEED_SCALES } from './tapeScales';
 import { VerticalSpeedIndicator } from './VerticalSpeedIndicator';
@@ -65,6 +66,9 @@ export function FlightInstruments({
         failureText={failureText}
         areChevronsEnabled={areChevronsEnabled}
       />
+      <SlipIndicator readings={readings} rect={layout.slipIndicator} scale={scale} />
+      {/* After the slip ball, which would hide the pointer in inverted flight. */}
+      <RollIndicator readings={readings} layout={layout} />
       <VerticalTape
         quantity="speed"
         readings={readings}
@@ -90,7 +94,6 @@ export function FlightInstruments({
         scale={scale}
       />
       <VerticalSpeedIndicator readings={readings} rect={layout.verticalSpeed} scale={scale} />
-      <SlipIndicator readings={readings} rect={layout.slipIndicator} scale={scale} />
       <HeadingTape
         readings={readings}
         tags={headingTags}

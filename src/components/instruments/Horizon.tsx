@@ -44,17 +44,29 @@ export function Horizon(props: HorizonProps) {
   });
 
   const groundStyle = { top: radius, width: size, height: size };
-  const lineStyle = { top: radius - lineWidth / 2, width: size, height: lineWidth };
+  const lineCanvasHeight = lineWidth + 4;
   return (
     <View style={[StyleSheet.absoluteFill, { backgroundColor: palette.skyFill }]}>
       <Animated.View
         testID={props.testID}
         style={[buildCenteredStyle(centerX, centerY, size, size), attitudeStyle]}
       >
-        <View style={[styles.part, groundStyle, { backgroundColor: palette.groundFill }]}>
+        <View
+          testID={`${props.testID}-ground`}
+          style={[styles.ground, groundStyle, { backgroundColor: palette.groundFill }]}
+        >
           {areFillsSimilar && <GroundHatch size={size} spacing={22 * scale} />}
         </View>
-        <View style={[styles.part, lineStyle, { backgroundColor: palette.markOnGround }]} />
+        {/* iOS smooths no edge of a view inside a rotated parent, so the line is an image. */}
+        <View style={buildCenteredStyle(radius, radius, size, lineCanvasHeight)}>
+          <Svg width={size} height={lineCanvasHeight}>
+            <Path
+              d={`M0 ${lineCanvasHeight / 2}h${size}`}
+              stroke={palette.markOnGround}
+              strokeWidth={lineWidth}
+            />
+          </Svg>
+        </View>
       </Animated.View>
     </View>
   );
@@ -82,6 +94,6 @@ function GroundHatch({ size, spacing }: GroundHatchProps) {
 }
 
 const styles = StyleSheet.create({
-  part: { position: 'absolute', left: 0 },
+  ground: { position: 'absolute', left: 0 },
   hatch: { transform: [{ scale: HATCH_MAGNIFICATION }] },
 });

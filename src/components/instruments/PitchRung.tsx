@@ -8,13 +8,13 @@ import { InstrumentText } from './InstrumentText';
 
 /** Sizes at `scale` 1. `dashCount` applies below the horizon. */
 const RUNG_SHAPES = {
-  labeled: { width: 84, dashCount: 6 },
-  medium: { width: 44, dashCount: 3 },
-  fine: { width: 20, dashCount: 2 },
+  labeled: { width: 68, dashCount: 5 },
+  medium: { width: 38, dashCount: 3 },
+  fine: { width: 18, dashCount: 2 },
 };
 const RUNG_HEIGHT = 20;
 const BARB_LENGTH = 7;
-const LABEL_WIDTH = 26;
+const LABEL_WIDTH = 24;
 const FADE_LENGTH_DEG = 2.5;
 /** The first 5° marks that a chevron replaces. */
 const FIRST_CHEVRON_DEG = { sky: 35, ground: -25 };
@@ -113,7 +113,7 @@ function Chevron(props: PitchRungProps) {
   const { angleDeg, layout } = props;
   const palette = usePalette();
   const height = 7 * layout.pointsPerPitchDeg;
-  const width = 68 * layout.scale;
+  const width = 58 * layout.scale;
   const rungStyles = useRungStyles(props, 'chevron', width, height);
   const isOnSky = angleDeg > 0;
   return (

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 import { useSettings } from '../../hooks/useRuntime';
@@ -7,7 +8,8 @@ import { RADIANS_PER_DEGREE } from '../../utils/angles';
 import { formatWorldRotation } from './horizonGeometry';
 import type { InstrumentLayout } from './instrumentLayout';
 import { buildCenteredStyle } from './instrumentStyles';
-import type { Reading } from './readings';
+import type { Reading, ReadingsSource } from './readings';
+import { useAttitudeReadings } from './useAttitudeReadings';
 
 const LONG_MARK_LENGTH = 13;
 const SHORT_MARK_LENGTH = 7;
@@ -20,12 +22,13 @@ const MARKS = [
 ];
 
 export interface RollIndicatorProps {
-  rollDeg: Reading;
+  readings: ReadingsSource;
   layout: InstrumentLayout;
 }
 
 /** A sky pointer turns with the horizon under a fixed scale; a ground pointer is the reverse. */
-export function RollIndicator({ rollDeg, layout }: RollIndicatorProps) {
+export function RollIndicator({ readings, layout }: RollIndicatorProps) {
+  const { rollDeg, horizonStyle } = useAttitudeReadings(readings);
   const palette = usePalette();
   const isSkyPointer = useSettings((settings) => settings.rollPointer === 'sky');
   const radius = layout.rollRadius / layout.scale;
@@ -36,7 +39,7 @@ export function RollIndicator({ rollDeg, layout }: RollIndicatorProps) {
   const outline = { stroke: palette.skyFill, strokeLinejoin: 'round' } as const;
 
   return (
-    <>
+    <Animated.View testID="roll-indicator" style={[StyleSheet.absoluteFill, horizonStyle]}>
       <RollLayer testID="roll-scale" rollDeg={rollDeg} isTurning={!isSkyPointer} layout={layout}>
         <Path d={scalePath} fill="none" strokeWidth={4.6} strokeLinecap="round" {...outline} />
         <Path d={indexPath} strokeWidth={3} {...outline} />
@@ -58,11 +61,13 @@ export function RollIndicator({ rollDeg, layout }: RollIndicatorProps) {
           strokeLinejoin="round"
         />
       </RollLayer>
-    </>
+    </Animated.View>
   );
 }
 
-interface RollLayerProps extends RollIndicatorProps {
+interface RollLayerProps {
+  rollDeg: Reading;
+  layout: InstrumentLayout;
   isTurning: boolean;
   testID: string;
   /** SVG elements at `scale` 1, with the origin at the centre of rotation. */

@@ -22,8 +22,8 @@ const LABEL_HEIGHT = 20;
 const LABEL_CLEARANCE = 6;
 
 const QUANTITIES = {
-  speed: { value: 'speedMPerS', rate: 'accelerationMPerS2', edge: 'right', fontSize: 28 },
-  altitude: { value: 'altitudeMslM', rate: 'verticalSpeedMPerS', edge: 'left', fontSize: 24 },
+  speed: { value: 'speedMPerS', rate: 'accelerationMPerS2', edge: 'right', fontSize: 27 },
+  altitude: { value: 'altitudeMslM', rate: 'verticalSpeedMPerS', edge: 'left', fontSize: 23 },
 } as const;
 
 /** A setting that affects the tape's value. */

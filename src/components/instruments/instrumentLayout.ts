@@ -44,6 +44,8 @@ const NO_INSETS: EdgeInsets = { top: 0, right: 0, bottom: 0, left: 0 };
 const COMPACT_WIDTH_LIMIT = 580;
 /** Frame sizes at which `scale` is 1. */
 const REFERENCE_SIZE = { width: 667, compactWidth: 450, height: 375 };
+/** The share of a larger frame's extra size that goes to text and tapes, not to the horizon. */
+const SCALE_GROWTH = 0.55;
 const MAXIMUM_SCALE = 1.5;
 const MAXIMUM_TAPE_HEIGHT = 520;
 const LADDER_HALF_RANGE_DEG = 17.5;
@@ -69,11 +71,11 @@ export function computeInstrumentLayout(frame: InstrumentFrame): InstrumentLayou
   const isCompact = isCompactFrame(frame);
   const safeWidth = width - insets.left - insets.right;
   const safeHeight = height - insets.top - insets.bottom;
-  const scale = Math.min(
+  const fittedScale = Math.min(
     safeWidth / (isCompact ? REFERENCE_SIZE.compactWidth : REFERENCE_SIZE.width),
     safeHeight / REFERENCE_SIZE.height,
-    MAXIMUM_SCALE,
   );
+  const scale = Math.min(fittedScale, 1 + (fittedScale - 1) * SCALE_GROWTH, MAXIMUM_SCALE);
   const marginX = (isCompact ? 6 : 10) * scale;
   const marginY = 6 * scale;
   const content = {
@@ -123,8 +125,8 @@ export function computeInstrumentLayout(frame: InstrumentFrame): InstrumentLayou
     centerY,
     rollRadius,
     ladderRadius,
-    pointsPerPitchDeg: Math.min(ladderRadius / LADDER_HALF_RANGE_DEG, 7 * scale),
-    aircraftHalfSpan: Math.min(freeHalfWidth - 10 * scale, 118 * scale),
+    pointsPerPitchDeg: Math.min(ladderRadius / LADDER_HALF_RANGE_DEG, 7.5 * scale),
+    aircraftHalfSpan: Math.min(freeHalfWidth - 10 * scale, 128 * scale),
     ...tapes,
     headingTape: centerHorizontally(headingWidth, headingTop, headingHeight),
     slipIndicator,

@@ -78,7 +78,7 @@ function Flag({ title, reason, layout: { isCompact, scale } }: FlagProps) {
   const flagStyle = {
     backgroundColor: palette.cautionFlag,
     borderRadius: 9 * scale,
-    paddingHorizontal: 7 * scale,
+    paddingHorizontal: 6 * scale,
     paddingVertical: isCompact ? 0 : 4 * scale,
   };
   return (
@@ -88,7 +88,7 @@ function Flag({ title, reason, layout: { isCompact, scale } }: FlagProps) {
       testID="caution-flag"
       style={[flagStyle, isCompact && styles.rowFlag, reason !== undefined && styles.shrinkable]}
     >
-      <InstrumentText fontSize={isCompact ? 12 : 14 * scale} color="textOnFill">
+      <InstrumentText fontSize={isCompact ? 12 : 13.5 * scale} color="textOnFill">
         {title}
       </InstrumentText>
       {reason !== undefined && (

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFlightState, useServices } from '../../hooks/useRuntime';
@@ -15,15 +16,22 @@ export interface LocationBannerProps {
 }
 
 /** Says why there is no GPS. A tap opens the system's settings, or its prompt if that may show. */
-export function LocationBanner({ access, layout: { isCompact, scale } }: LocationBannerProps) {
+export function LocationBanner({ access: storedAccess, layout }: LocationBannerProps) {
+  const { isCompact, scale } = layout;
   const { t } = useTranslation();
   const palette = usePalette();
   const { location, system } = useServices();
-  // The system's settings have no location entry for an app that has not asked yet.
-  const canPrompt = access === 'undetermined';
-  const isGpsReady = useFlightState(({ gps }) => gps.status === 'ready');
-  if (isGpsReady) return null;
+  const isInFlight = useFlightState(({ attitude }) => attitude.isInFlight);
+  const [promptResult, setPromptResult] = useState<LocationAccess>('undetermined');
+  const access = storedAccess === 'undetermined' ? promptResult : storedAccess;
+  if (access === 'granted') return null;
 
+  // A system dialog can pause the sensors, so none is raised in flight.
+  const canPrompt = access === 'undetermined' && !isInFlight;
+  const restoreAccess = () => {
+    if (canPrompt) void location.requestAccess().then(setPromptResult);
+    else system.openAppSettings();
+  };
   const cause = t(`panel.location.${access}`);
   const action = t(canPrompt ? 'panel.location.allow' : 'panel.location.openSettings');
   const bannerStyle = {
@@ -35,7 +43,7 @@ export function LocationBanner({ access, layout: { isCompact, scale } }: Locatio
   return (
     <Touchable
       aria-label={t('panel.location.label', { cause, action })}
-      onPress={() => (canPrompt ? void location.requestAccess() : system.openAppSettings())}
+      onPress={restoreAccess}
       style={isCompact && styles.rowTarget}
     >
       <View style={[bannerStyle, isCompact ? styles.row : styles.column]}>
