@@ -16,7 +16,7 @@ export function captureState(stateName, reachState, sizeNames = Object.keys(WIND
       await page.setViewportSize(WINDOW_SIZES[sizeNames[0]]);
       await reachState(page, colorMode);
       // A paused clock keeps toasts and simulated flight from advancing between the captures.
-      await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 200);
+      await pauseClock(page);
       for (const sizeName of sizeNames) {
         await page.setViewportSize(WINDOW_SIZES[sizeName]);
         for (let stepIndex = 0; stepIndex < 2; stepIndex++) {
@@ -29,4 +29,10 @@ export function captureState(stateName, reachState, sizeNames = Object.keys(WIND
       }
     });
   }
+}
+
+async function pauseClock(page) {
+  // Each frame has its own clock, and none can be paused in its past.
+  const timesMs = await Promise.all(page.frames().map((frame) => frame.evaluate(() => Date.now())));
+  await page.clock.pauseAt(Math.max(...timesMs) + 1000);
 }

@@ -16,6 +16,8 @@ export interface SheetProps {
   title: string;
   onClose: () => void;
   children: ReactNode;
+  /** Keeps a bottom sheet at its greatest height, for content whose height changes. */
+  isFullHeight?: boolean;
 }
 
 /**
@@ -25,7 +27,7 @@ export interface SheetProps {
  * It is a view and not a native `Modal`, so toasts stay above it, the system's share sheet can
  * open as it closes, and nothing dims the horizon.
  */
-export function Sheet({ title, onClose, children }: SheetProps) {
+export function Sheet({ title, onClose, children, isFullHeight = false }: SheetProps) {
   const { t } = useTranslation();
   const styles = usePaletteStyles(buildStyles);
   const placement = useSheetPlacement();
@@ -35,7 +37,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
   const placementStyle =
     placement.edge === 'right'
       ? [styles.rightSheet, { width: placement.width, paddingTop: insets.top + 6 }]
-      : [styles.bottomSheet, { maxHeight: placement.maxHeight }];
+      : [styles.bottomSheet, { maxHeight: placement.maxHeight, flexGrow: isFullHeight ? 1 : 0 }];
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
