@@ -1,3 +1,5 @@
+const expoPreset = require('jest-expo/jest-preset');
+
 const ES_MODULE_PACKAGES = [
   '(jest-)?react-native',
   '@react-native',
@@ -20,5 +22,7 @@ module.exports = {
   testTimeout: 120_000,
   // Without this, every Math call crosses the sandbox and numeric tests run many times slower.
   sandboxInjectedGlobals: ['Math'],
+  // The preset leaves out .mjs files, which d3 ships.
+  transform: { '\\.mjs$': expoPreset.transform['\\.[jt]sx?$'] },
   transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')}))`],
 };
