@@ -7,10 +7,6 @@ import { FakeSharingService } from './FakeSharingService';
 import { writeIncompleteRecordings } from './incompleteRecordings';
 import { writeSampleRecordings } from './sampleRecordings';
 
-type RecordingScenario = Scenario & {
-  recordingStorage?: 'android' | 'androidRevoked' | 'unreadable';
-};
-
 const DEFAULT_FREE_STORAGE_BYTES = 32e9;
 
 /** The recording services with the controls and records that tests use. */
@@ -23,7 +19,7 @@ export interface FakeRecordingServices extends RecordingServices {
   readonly disk: { freeBytes: number | null };
 }
 
-export function createFakeRecordingServices(scenario: RecordingScenario): FakeRecordingServices {
+export function createFakeRecordingServices(scenario: Scenario): FakeRecordingServices {
   const documentFiles = new FakeFileStorage('memory://documents');
   const temporaryFiles = new FakeFileStorage('memory://cache');
   const microphonePermission = scenario.isMicrophoneDenied ? 'denied' : 'granted';
@@ -43,10 +39,7 @@ export function createFakeRecordingServices(scenario: RecordingScenario): FakeRe
   };
 }
 
-function createExternalDirectory(
-  { recordingStorage }: RecordingScenario,
-  documentFiles: FakeFileStorage,
-) {
+function createExternalDirectory({ recordingStorage }: Scenario, documentFiles: FakeFileStorage) {
   if (recordingStorage !== 'android' && recordingStorage !== 'androidRevoked') return null;
   const externalDirectory = new FakeExternalDirectoryService(documentFiles);
   externalDirectory.isGrantRevoked = recordingStorage === 'androidRevoked';

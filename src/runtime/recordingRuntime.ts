@@ -18,7 +18,7 @@ const NAMING_DISTANCE_M = 25 * METERS_PER_NAUTICAL_MILE;
 
 type AirportRuntime = ReturnType<typeof createAirportRuntime>;
 
-export function createRecordingRuntime(core: CoreRuntime, airports?: AirportRuntime) {
+export function createRecordingRuntime(core: CoreRuntime, airports: AirportRuntime) {
   const { services, persistence } = core;
   // The index is rebuilt from the files, so a failed write loses nothing and needs no toast.
   const indexStore = createRecordingIndexStore({ ...persistence, onWriteError: () => {} });
@@ -34,8 +34,7 @@ export function createRecordingRuntime(core: CoreRuntime, airports?: AirportRunt
       flight: core.flightSession,
       getRecordedSettings: (state) => getRecordedSettings(core, state),
       isAudioEnabled: () => core.settingsStore.getState().audioEnabled,
-      getDefaultName: () =>
-        airports ? getDefaultName(airports) : i18n.t('recordings.defaultName'),
+      getDefaultName: () => getDefaultName(airports),
     },
     library,
   );

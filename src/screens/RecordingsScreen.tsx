@@ -2,14 +2,11 @@ import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ExportSheet } from '../components/debrief/ExportSheet';
-import { IconButton } from '../components/IconButton';
 import { DeleteSheet } from '../components/recordings/DeleteSheet';
-import { ExternalCopiesCard } from '../components/recordings/ExternalCopiesCard';
 import { RecordingList } from '../components/recordings/RecordingList';
 import type { RecordingAction } from '../components/recordings/RecordingRow';
 import { RenameSheet } from '../components/recordings/RenameSheet';
 import { ScreenLayout } from '../components/ScreenLayout';
-import { Sheet } from '../components/Sheet';
 import { useRecording } from '../hooks/useRecordings';
 import { useRuntime } from '../hooks/useRuntime';
 
@@ -21,8 +18,7 @@ interface RecordingSheetRequest {
 export function RecordingsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { externalCopies } = useRuntime().recordings;
-  const [openSheet, setOpenSheet] = useState<RecordingSheetRequest | 'copies' | null>(null);
+  const [openSheet, setOpenSheet] = useState<RecordingSheetRequest | null>(null);
   const closeSheet = useCallback(() => setOpenSheet(null), []);
   useRefreshWhileFocused();
 
@@ -34,28 +30,10 @@ export function RecordingsScreen() {
     [navigation],
   );
 
-  const copiesButton = externalCopies && (
-    <IconButton
-      iconName="folder-outline"
-      label={t('recordings.copies.title')}
-      onPress={() => setOpenSheet('copies')}
-    />
-  );
-  const copiesSheet = externalCopies && (
-    <Sheet title={t('recordings.copies.title')} onClose={closeSheet}>
-      <ExternalCopiesCard externalCopies={externalCopies} placement="sheet" />
-    </Sheet>
-  );
-
   return (
     <ScreenLayout
       title={t('recordings.title')}
-      headerActions={copiesButton}
-      sheet={
-        openSheet === 'copies'
-          ? copiesSheet
-          : openSheet && <RecordingSheet {...openSheet} onClose={closeSheet} />
-      }
+      sheet={openSheet && <RecordingSheet {...openSheet} onClose={closeSheet} />}
     >
       <RecordingList onAction={handleAction} />
     </ScreenLayout>

@@ -8,8 +8,8 @@ import { NoticeCard } from './NoticeCard';
 
 export interface ExternalCopiesCardProps {
   externalCopies: ExternalCopies;
-  /** Above the list it shows only the first offer and the problems. The sheet shows every state. */
-  placement: 'list' | 'sheet';
+  /** The card shows in the header for the first offer and for a problem, else in the footer. */
+  placement: 'header' | 'footer';
 }
 
 /** The state of Android's copies in the Files app, and the way to choose their directory. */
@@ -22,8 +22,9 @@ export function ExternalCopiesCard({ externalCopies, placement }: ExternalCopies
   const isInFlight = useFlightState((state) => state.attitude.isInFlight);
 
   const hasProblem = status === 'revoked' || status === 'failed';
-  const isOffer = placement === 'list' && status === 'off' && !isOfferDeclined && !isInFlight;
-  if (status === 'loading' || (placement === 'list' && !isOffer && !hasProblem)) return null;
+  const isOffer = status === 'off' && !isOfferDeclined && !isInFlight;
+  const currentPlacement = isOffer || hasProblem ? 'header' : 'footer';
+  if (status === 'loading' || placement !== currentPlacement) return null;
 
   const needsDirectory = status === 'off' || status === 'revoked';
   const chooseDirectory = () => {
@@ -46,7 +47,7 @@ export function ExternalCopiesCard({ externalCopies, placement }: ExternalCopies
         <AppText variant="caption">{t('recordings.copies.inFlight')}</AppText>
       ) : (
         <PillButton
-          emphasis={needsDirectory ? 'primary' : 'secondary'}
+          emphasis={isOffer || status === 'revoked' ? 'primary' : 'secondary'}
           label={t(needsDirectory ? 'recordings.copies.choose' : 'recordings.copies.change')}
           onPress={chooseDirectory}
         />

@@ -26,19 +26,19 @@ export function RecordingHeadline({ recording, statusText }: RecordingHeadlinePr
     <View style={styles.headline}>
       <RecordingThumbnail trackOutline={recording.trackOutline} />
       <View style={styles.text}>
-        <View style={styles.nameLine}>
-          <AppText variant="heading" numberOfLines={2} style={styles.name}>
-            {recording.name}
+        <AppText variant="heading" numberOfLines={2}>
+          {recording.name}
+        </AppText>
+        <View style={styles.details}>
+          <AppText variant="caption" color="textSecondary" style={styles.figures}>
+            {`${formatStartTime(recording, clockMode)} · ${figures}`}
           </AppText>
           {recording.audioFilePath !== null && (
             <View role="img" aria-label={t('recordings.withAudio')}>
-              <Icon name="mic-outline" size={15} color="textSecondary" />
+              <Icon name="mic" size={14} color="textSecondary" />
             </View>
           )}
         </View>
-        <AppText variant="caption" color="textSecondary">
-          {`${formatStartTime(recording, clockMode)} · ${figures}`}
-        </AppText>
       </View>
     </View>
   );
@@ -47,6 +47,6 @@ export function RecordingHeadline({ recording, statusText }: RecordingHeadlinePr
 const styles = StyleSheet.create({
   headline: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 12 },
   text: { flex: 1, gap: 2 },
-  nameLine: { flexDirection: 'row', alignItems: 'center', gap: 4 },
-  name: { flexShrink: 1 },
+  details: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  figures: { flexShrink: 1 },
 });

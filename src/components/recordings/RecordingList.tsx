@@ -42,7 +42,7 @@ export function RecordingList({ onAction }: RecordingListProps) {
         </View>
       )}
       ListHeaderComponent={hasRecordings ? ListNotices : null}
-      ListFooterComponent={hasRecordings ? FilesHint : null}
+      ListFooterComponent={hasRecordings ? FilesFooter : null}
       ListEmptyComponent={EmptyList}
       stickySectionHeadersEnabled={false}
       // Small batches keep each render short, because the attitude filter shares the thread.
@@ -69,14 +69,16 @@ function ListNotices() {
           <RetryButton />
         </NoticeCard>
       )}
-      {externalCopies && <ExternalCopiesCard externalCopies={externalCopies} placement="list" />}
+      {externalCopies && <ExternalCopiesCard externalCopies={externalCopies} placement="header" />}
     </View>
   );
 }
 
-function FilesHint() {
+function FilesFooter() {
   const { t } = useTranslation();
-  if (useRuntime().recordings.externalCopies !== null) return null;
+  const { externalCopies } = useRuntime().recordings;
+  if (externalCopies)
+    return <ExternalCopiesCard externalCopies={externalCopies} placement="footer" />;
   return (
     <AppText variant="caption" color="textSecondary" style={styles.hint}>
       {t('recordings.filesHint')}

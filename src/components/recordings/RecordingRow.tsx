@@ -34,7 +34,7 @@ export const RecordingRow = memo(function RecordingRow({ recording, onAction }: 
         onPress={() => onAction('share', id)}
       />
       <IconButton
-        iconName="pencil-outline"
+        iconName="create-outline"
         label={t('recordings.rename.action', { name })}
         onPress={() => onAction('rename', id)}
       />

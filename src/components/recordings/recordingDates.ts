@@ -1,4 +1,3 @@
-import { utc } from '@date-fns/utc';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { isSameYear } from 'date-fns/isSameYear';
@@ -17,8 +16,7 @@ export interface DaySection {
 export function groupByDay(recordings: readonly Recording[], clockMode: ClockMode): DaySection[] {
   const sections: DaySection[] = [];
   for (const recording of recordings) {
-    const { startedAt } = recording;
-    const key = clockMode === 'utc' ? startedAt.slice(0, 10) : new Date(startedAt).toDateString();
+    const key = getCalendarDay(recording.startedAt, clockMode).toDateString();
     const section = sections.at(-1);
     if (section?.key === key) section.data.push(recording);
     else sections.push({ key, data: [recording] });
@@ -28,20 +26,23 @@ export function groupByDay(recordings: readonly Recording[], clockMode: ClockMod
 
 /** "Today", "Yesterday", "Friday 8 January" or, in another year, "8 January 2026". */
 export function formatStartDay({ startedAt }: Recording, clockMode: ClockMode): string {
-  const zone = getZoneOptions(clockMode);
-  const now = Date.now();
-  const ageDays = differenceInCalendarDays(now, startedAt, zone);
+  const day = getCalendarDay(startedAt, clockMode);
+  const today = getCalendarDay(Date.now(), clockMode);
+  const ageDays = differenceInCalendarDays(today, day);
   if (ageDays === 0) return i18n.t('recordings.today');
   if (ageDays === 1) return i18n.t('recordings.yesterday');
-  return format(startedAt, isSameYear(now, startedAt, zone) ? 'EEEE d MMMM' : 'd MMMM yyyy', zone);
+  return format(day, isSameYear(today, day) ? 'EEEE d MMMM' : 'd MMMM yyyy');
 }
 
 /** "17:42 UTC", or "09:42" in local time. */
 export function formatStartTime({ startedAt }: Recording, clockMode: ClockMode): string {
-  const time = format(startedAt, 'HH:mm', getZoneOptions(clockMode));
-  return clockMode === 'utc' ? i18n.t('recordings.utcTime', { time }) : time;
+  if (clockMode === 'local') return format(startedAt, 'HH:mm');
+  return i18n.t('recordings.utcTime', { time: startedAt.slice(11, 16) });
 }
 
-function getZoneOptions(clockMode: ClockMode) {
-  return clockMode === 'utc' ? { in: utc } : undefined;
+/** Returns a local date whose year, month and day are those of `time` on the chosen clock. */
+function getCalendarDay(time: string | number, clockMode: ClockMode): Date {
+  const date = new Date(time);
+  if (clockMode === 'local') return date;
+  return new Date(date.getUTCFullYear(), date.getUTCMonth(), date.getUTCDate());
 }

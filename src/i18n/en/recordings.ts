@@ -34,7 +34,7 @@ export const recordings = {
   today: 'Today',
   yesterday: 'Yesterday',
   withAudio: 'With audio',
-  inProgress: 'Recording now',
+  inProgress: 'Recording',
   saving: 'Saving…',
   stopReason: {
     user: 'Stopped by you',
@@ -70,14 +70,13 @@ export const recordings = {
   delete: {
     action: 'Delete {{name}}',
     title: 'Delete recording?',
-    message: 'Its flight data and audio are removed from this device and from Files, for good.',
+    message: 'Its flight data and audio will be removed, also from Files. This cannot be undone.',
     confirm: 'Delete',
     done: 'Recording deleted',
     failed: 'Some of its files could not be deleted. Try again.',
   },
 
   copies: {
-    title: 'Copies in Files',
     choose: 'Choose folder',
     change: 'Change folder',
     decline: 'Not now',
@@ -92,11 +91,11 @@ export const recordings = {
       message: 'Your recordings are being copied to the folder that you chose.',
     },
     current: {
-      title: 'Copies are up to date',
+      title: 'Copies in Files are up to date',
       message: 'Each recording is in the folder that you chose. Rename and delete apply there too.',
     },
     revoked: {
-      title: 'Copies have stopped',
+      title: 'Copies in Files have stopped',
       message:
         'The folder was removed, or access to it was withdrawn. Your recordings are safe here.',
     },

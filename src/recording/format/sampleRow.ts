@@ -56,7 +56,11 @@ export function createSampleRow(elapsedMs: number, state: FlightState): SampleRo
 }
 
 export function formatSampleLine(row: SampleRow): string {
-  const fields = SAMPLE_COLUMNS.map((column) => formatField(row[column], DECIMAL_COUNTS[column]));
+  const fields = SAMPLE_COLUMNS.map((column) => {
+    const field = formatField(row[column], DECIMAL_COUNTS[column]);
+    const isDirection = column === 'trackDeg' || column === 'headingDeg';
+    return isDirection && field === '360.0' ? '0.0' : field;
+  });
   return `${fields.join(',')}\n`;
 }
 
