@@ -22,7 +22,7 @@ export interface AirportSheetProps {
 export function AirportSheet({ onClose }: AirportSheetProps) {
   const { t } = useTranslation();
   return (
-    <Sheet title={t('airports.title')} onClose={onClose}>
+    <Sheet title={t('airports.title')} onClose={onClose} isFullHeight>
       <AirportSheetContent onClose={onClose} />
     </Sheet>
   );

@@ -49,6 +49,6 @@ export function CodeKeypad({ entry }: CodeKeypadProps) {
 
 const styles = StyleSheet.create({
   // In the narrowest sheet, six full-size keys extend into the sheet's padding.
-  keypad: { alignSelf: 'center', width: '100%', minWidth: 6 * TOUCH_TARGET_SIZE },
-  row: { flexDirection: 'row' },
+  keypad: { flexGrow: 1, alignSelf: 'center', width: '100%', minWidth: 6 * TOUCH_TARGET_SIZE },
+  row: { flexDirection: 'row', flexGrow: 1, maxHeight: 68 },
 });

@@ -63,7 +63,7 @@ export function createDestinationFeature(
   const dot = new CircleStyle({
     radius: 4.5,
     fill: new Fill({ color: colors.textPrimary }),
-    declutterMode: 'none',
+    declutterMode: 'obstacle',
   });
   const label = createLabel(colors, {
     text: ident,
