@@ -2,7 +2,8 @@ import { FlightPipeline, NEUTRAL_PIPELINE_SETTINGS } from '../../src/estimation/
 import { getAudioFileName } from '../../src/recording/format/fileNames';
 import type { RecordedSettings } from '../../src/recording/format/metadataEvents';
 import { SAMPLE_INTERVAL_MS } from '../../src/recording/format/sampleRow';
-import { collectAudioFiles, measureRecording } from '../../src/recording/library/readRecording';
+import { collectAudioCaptures } from '../../src/recording/library/audioCaptures';
+import { measureRecording } from '../../src/recording/library/readRecording';
 import { RecordingWriter } from '../../src/recording/recorder/RecordingWriter';
 import type { Recording, StopReason } from '../../src/recording/recording';
 import { DEFAULT_MOUNT, type FlightPlan } from '../simulator/flightPlan';
@@ -59,7 +60,7 @@ export function writeSampleRecording(files: FakeFileStorage, sample: SampleRecor
     writer.addEvent({ type: 'audioEnd', t: durationS * 1000, fileName });
   }
   const recording = writer.finish(stopReason);
-  collectAudioFiles(files, recording);
+  collectAudioCaptures(files, recording);
   return measureRecording(files, recording) ?? recording;
 }
 

@@ -3,6 +3,8 @@ import { RADIANS_PER_DEGREE, wrapDegrees180 } from '../../utils/angles';
 export const OUTLINE_BOX_SIZE = 100;
 const MAXIMUM_KEPT_POINT_COUNT = 512;
 const MAXIMUM_OUTLINE_POINT_COUNT = 96;
+/** In units of the box. */
+const OUTLINE_TOLERANCE = 0.4;
 /** About 55 m. A smaller track is the GPS noise of a parked aircraft. */
 const MINIMUM_EXTENT_DEG = 0.0005;
 
@@ -31,12 +33,7 @@ export class TrackOutline {
   /** Returns the value of `Recording.trackOutline`. */
   formatPoints(): string {
     if (this.latestPoint === null) return '';
-    let outline = fitToBox([...this.points, this.latestPoint]);
-    let tolerance = 0.3;
-    do {
-      outline = simplifyLine(outline, tolerance);
-      tolerance *= 1.5;
-    } while (outline.length > MAXIMUM_OUTLINE_POINT_COUNT);
+    const outline = simplifyLine(fitToBox([...this.points, this.latestPoint]));
     return outline.map(([x, y]) => `${Math.round(x)},${Math.round(y)}`).join(' ');
   }
 }
@@ -55,18 +52,34 @@ function fitToBox(points: readonly Point[]): Point[] {
   ]);
 }
 
-/** The Douglas-Peucker algorithm. */
-function simplifyLine(points: Point[], tolerance: number): Point[] {
-  if (points.length <= 2) return points;
-  const [first, last] = [points[0], points[points.length - 1]];
-  const distances = points.map((point) => computeDistanceToSegment(point, first, last));
-  const largestDistance = Math.max(...distances);
-  if (largestDistance <= tolerance) return [first, last];
-  const splitIndex = distances.indexOf(largestDistance);
-  return [
-    ...simplifyLine(points.slice(0, splitIndex + 1), tolerance).slice(0, -1),
-    ...simplifyLine(points.slice(splitIndex), tolerance),
-  ];
+/** The Douglas-Peucker algorithm, worst chord first, so that the point count can be limited. */
+function simplifyLine(points: Point[]): Point[] {
+  if (points.length === 0) return [];
+  const chords = [measureChord(points, 0, points.length - 1)];
+  while (chords.length + 1 < MAXIMUM_OUTLINE_POINT_COUNT) {
+    const worst = chords.reduce((first, second) => (second.error > first.error ? second : first));
+    if (worst.error <= OUTLINE_TOLERANCE) break;
+    chords.splice(
+      chords.indexOf(worst),
+      1,
+      measureChord(points, worst.startIndex, worst.farthestIndex),
+      measureChord(points, worst.farthestIndex, worst.endIndex),
+    );
+  }
+  return [points[0], ...chords.map(({ endIndex }) => points[endIndex])];
+}
+
+/** Finds the point between two others that lies farthest from the straight line joining them. */
+function measureChord(points: Point[], startIndex: number, endIndex: number) {
+  let farthestIndex = startIndex;
+  let error = 0;
+  for (let index = startIndex + 1; index < endIndex; index++) {
+    const distance = computeDistanceToSegment(points[index], points[startIndex], points[endIndex]);
+    if (distance <= error) continue;
+    farthestIndex = index;
+    error = distance;
+  }
+  return { startIndex, endIndex, farthestIndex, error };
 }
 
 function computeDistanceToSegment(point: Point, start: Point, end: Point): number {

@@ -4,13 +4,12 @@ import { yieldToEventLoop } from '../../utils/yieldToEventLoop';
 import { getRecordingDirectory } from '../format/recordingDirectory';
 import { appendMetadataEvents } from '../format/recordingMetadata';
 import type { Recording, RecordingIndex, StopReason } from '../recording';
+import { collectAudioCaptures } from './audioCaptures';
 import { moveRecordingDirectory, removeRecordingFiles } from './editRecording';
-import { collectAudioFiles, measureRecording, readRecording } from './readRecording';
+import { measureRecording, readRecording } from './readRecording';
 import { recoverRecording } from './recoverRecording';
 
 const TIME_SLICE_MS = 10;
-/** Differs from every measured size, so the next refresh reads the directory again. */
-const UNKNOWN_SIZE_BYTES = 0;
 
 export interface LibraryDependencies {
   readonly files: FileStorage;
@@ -169,12 +168,18 @@ export class RecordingLibrary {
     this.pendingRecoveries.set(recording.id, isStopKnown ? indexed.stopReason : 'appTerminated');
   }
 
+  /**
+   * After a failure the stored size differs from that of the directory, which makes the next
+   * refresh try again.
+   */
   private storeWithAudio(recording: Recording): void {
     try {
-      collectAudioFiles(this.files, recording);
-      this.setRecording(recording.id, measureRecording(this.files, recording));
+      const uncollectedBytes = collectAudioCaptures(this.files, recording);
+      const measured = measureRecording(this.files, recording);
+      const sizeBytes = (measured?.sizeBytes ?? 0) + uncollectedBytes;
+      this.setRecording(recording.id, measured && { ...measured, sizeBytes });
     } catch {
-      this.setRecording(recording.id, { ...recording, sizeBytes: UNKNOWN_SIZE_BYTES });
+      this.setRecording(recording.id, { ...recording, sizeBytes: 0 });
     }
   }
 

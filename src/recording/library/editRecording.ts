@@ -6,7 +6,7 @@ import {
   listRecordingFiles,
 } from '../format/recordingDirectory';
 import type { Recording } from '../recording';
-import { collectAudioFiles } from './readRecording';
+import { listAudioCaptures } from './audioCaptures';
 
 export const MAXIMUM_NAME_LENGTH = 80;
 
@@ -32,7 +32,7 @@ export function moveRecordingDirectory(files: FileStorage, recording: Recording)
 export function removeRecordingFiles(files: FileStorage, recording: Recording): void {
   const directoryPath = getRecordingDirectory(recording);
   const metadataPath = `${directoryPath}/${getMetadataFileName(recording.startedAt)}`;
-  collectAudioFiles(files, recording);
+  for (const { capturePath } of listAudioCaptures(files, recording)) files.remove(capturePath);
   const ownPaths = listRecordingFiles(files, recording);
   // The metadata goes last, so whatever an interruption leaves is still listed under its name.
   for (const path of ownPaths.filter((ownPath) => ownPath !== metadataPath)) files.remove(path);

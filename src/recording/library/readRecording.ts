@@ -3,7 +3,6 @@ import { isAudioFileName, parseStartTime } from '../format/fileNames';
 import {
   applyEndEvent,
   createUnfinishedRecording,
-  getRecordingDirectory,
   listRecordingFiles,
   type RecordingIdentity,
 } from '../format/recordingDirectory';
@@ -45,15 +44,6 @@ export function measureRecording(files: FileStorage, recording: Recording): Reco
   if (audioFilePath === null && !filePaths.includes(recording.dataFilePath)) return null;
   const sizeBytes = filePaths.reduce((sum, path) => sum + (files.getFileSize(path) ?? 0), 0);
   return { ...recording, audioFilePath, sizeBytes };
-}
-
-/** Moves the audio files from where the system wrote them into the recording's directory. */
-export function collectAudioFiles(files: FileStorage, recording: Recording): void {
-  const directoryPath = getRecordingDirectory(recording);
-  const events = readMetadataEvents(files, directoryPath, recording.startedAt);
-  for (const { capturePath, fileName } of selectEvents(events, 'audioStart')) {
-    if (files.exists(capturePath)) files.move(capturePath, `${directoryPath}/${fileName}`);
-  }
 }
 
 function findStartTime(files: FileStorage, directoryPath: string): string | null {
