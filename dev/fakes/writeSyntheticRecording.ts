@@ -56,7 +56,7 @@ export function writeSyntheticRecording(files: FileStorage, spec: SyntheticRecor
   files.appendText(recording.dataFilePath, lines.join(''));
 
   const audioEvents = (spec.audioSpansMs ?? []).flatMap(([startMs, endMs], index) => {
-    const capturePath = 'ExpoAudio/recording.aac';
+    const capturePath = 'ExpoAudio/recording-synthetic.aac';
     const fileName = getAudioFileName(startedAt, index + 1, capturePath);
     files.appendText(`${directoryPath}/${fileName}`, `audio ${index + 1}`);
     return [

@@ -55,16 +55,22 @@ export function RecordingDetailScreen({ navigation, route }: RecordingDetailScre
         )
       }
     >
-      <DebriefLoader key={`${recording.dataFilePath} ${recording.state}`} recording={recording} />
+      <DebriefLoader
+        key={`${recording.dataFilePath} ${recording.state}`}
+        recording={recording}
+        isCovered={isExportOpen}
+      />
     </ScreenLayout>
   );
 }
 
-function DebriefLoader({ recording }: { recording: Recording }) {
+function DebriefLoader({ recording, isCovered }: { recording: Recording; isCovered: boolean }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { state, retry } = useDebrief(recording);
-  if (state.status === 'done') return <DebriefView recording={recording} debrief={state.result} />;
+  if (state.status === 'done') {
+    return <DebriefView recording={recording} debrief={state.result} isCovered={isCovered} />;
+  }
   return (
     <ScrollingState>
       {state.status === 'failed' ? (

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useReplay } from '../../hooks/useReplay';
@@ -19,14 +19,19 @@ const TAB_NAMES = ['summary', 'plots', 'track'] as const;
 export interface DebriefViewProps {
   recording: Recording;
   debrief: Debrief;
+  /** A sheet is open over the view, which pauses the replay. */
+  isCovered: boolean;
 }
 
-interface LayoutProps extends DebriefViewProps {
+interface LayoutProps extends Omit<DebriefViewProps, 'isCovered'> {
   replay: ReplayController;
 }
 
-export function DebriefView({ recording, debrief }: DebriefViewProps) {
+export function DebriefView({ recording, debrief, isCovered }: DebriefViewProps) {
   const replay = useReplay(debrief.log);
+  useEffect(() => {
+    if (isCovered) replay.pause();
+  }, [isCovered, replay]);
   const { width, height } = useWindowDimensions();
   const isLarge = width >= DASHBOARD_MINIMUM_SIZE.width && height >= DASHBOARD_MINIMUM_SIZE.height;
   const Layout = isLarge ? DashboardLayout : TabbedLayout;

@@ -5,7 +5,7 @@ import type { ExportFormat } from '../../recording/export/exportFormat';
 import { G1000_FORMAT } from '../../recording/export/g1000Format';
 import { GPX_FORMAT } from '../../recording/export/gpxFormat';
 import { KML_FORMAT } from '../../recording/export/kmlFormat';
-import { readRecordingMetadata } from '../../recording/format/recordingMetadata';
+import { listAudioFiles } from '../../recording/export/listAudioFiles';
 import type { Recording } from '../../recording/recording';
 import { formatElapsedTime, formatFileSize } from '../recordings/recordingText';
 import { ExportOption } from './ExportOption';
@@ -27,8 +27,8 @@ export interface ExportOptionsProps {
 export function ExportOptions({ recording, onSelectFormat, onSelectFile }: ExportOptionsProps) {
   const { t } = useTranslation();
   const { documentFiles } = useServices();
-  const { audioSegments } = useMemo(
-    () => readRecordingMetadata(documentFiles, recording),
+  const audioFiles = useMemo(
+    () => listAudioFiles(documentFiles, recording),
     [documentFiles, recording],
   );
   const { dataFilePath } = recording;
@@ -47,26 +47,30 @@ export function ExportOptions({ recording, onSelectFormat, onSelectFile }: Expor
         }
         onPress={hasData ? () => onSelectFile(dataFilePath, 'text/csv') : undefined}
       />
-      {audioSegments.length === 0 && (
+      {audioFiles.length === 0 && (
         <ExportOption
           iconName="mic-off-outline"
           title={t('debrief.export.audio.title')}
           description={t('debrief.export.audio.none')}
         />
       )}
-      {audioSegments.map(({ filePath, mimeType, startMs }, index) => (
+      {audioFiles.map(({ filePath, mimeType, startMs }, index) => (
         <ExportOption
           key={filePath}
           iconName="mic-outline"
           title={
-            audioSegments.length === 1
+            audioFiles.length === 1
               ? t('debrief.export.audio.title')
               : t('debrief.export.audio.partTitle', { number: index + 1 })
           }
-          description={t('debrief.export.audio.description', {
-            start: formatElapsedTime(startMs),
-            size: formatSize(filePath),
-          })}
+          description={
+            startMs === null
+              ? formatSize(filePath)
+              : t('debrief.export.audio.description', {
+                  start: formatElapsedTime(startMs),
+                  size: formatSize(filePath),
+                })
+          }
           onPress={() => onSelectFile(filePath, mimeType)}
         />
       ))}

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Svg, { G, Path } from 'react-native-svg';
+import Svg, { G, Path, Rect } from 'react-native-svg';
 import { useReplayValue } from '../../hooks/useReplay';
 import { useUnitSet } from '../../hooks/useRuntime';
 import { SPAN_KINDS, type PlotQuantity } from '../../recording/debrief/FlightAnalyzer';
@@ -10,14 +10,15 @@ import { buildPlotGeometry, getValueAxis } from '../../recording/debrief/plotGeo
 import type { ReplayController } from '../../recording/debrief/ReplayController';
 import { getPlottedValue } from '../../recording/debrief/replayFrame';
 import { usePalette } from '../../theme/PaletteContext';
+import { clampNumber } from '../../utils/numbers';
 import { AnimatedText } from '../instruments/AnimatedText';
 import { InstrumentText } from '../instruments/InstrumentText';
 import { formatQuantity, formatTick } from './debriefText';
 import type { TimeAxis } from './Scrubber';
 import { SpanBands } from './SpanBands';
 
-/** Above and below the plot area, for the tick labels and the line's width. */
-const VERTICAL_MARGIN = 7;
+const VERTICAL_MARGIN = 4;
+const TICK_LABEL_HEIGHT = 12;
 const TICK_LABEL_WIDTH = 36;
 
 export interface PlotProps {
@@ -71,13 +72,14 @@ export function Plot({ quantity, debrief, replay, axis, timeTicksMs, height }: P
           key={value}
           fontSize={isRoomy ? 11 : 10}
           color="textSecondary"
-          style={[styles.tickLabel, { left: captionWidth, top: y }]}
+          style={[styles.tickLabel, { left: captionWidth, top: getTickLabelTop(y, areaHeight) }]}
         >
           {formatTick(quantity, value)}
         </InstrumentText>
       ))}
       <Svg width={left + width + 2} height={height} style={styles.canvas}>
         <G transform={`translate(${left} ${VERTICAL_MARGIN})`}>
+          <Rect width={width} height={areaHeight} fill={palette.background} />
           <Path d={gridPath} stroke={palette.border} strokeWidth={0.75} />
           {SPAN_KINDS.filter((kind) => kind === 'gap' || quantity === 'bank').map((kind) => (
             <SpanBands
@@ -111,13 +113,19 @@ export function Plot({ quantity, debrief, replay, axis, timeTicksMs, height }: P
   );
 }
 
+/** Keeps a label beside its own plot, so that it is not read as part of the next. */
+function getTickLabelTop(tickY: number, areaHeight: number): number {
+  const top = tickY - TICK_LABEL_HEIGHT / 2;
+  return VERTICAL_MARGIN + clampNumber(top, -1, areaHeight - TICK_LABEL_HEIGHT + 1);
+}
+
 const styles = StyleSheet.create({
   caption: { flex: 1, justifyContent: 'center' },
   value: { textAlign: 'left' },
   tickLabel: {
     position: 'absolute',
     width: TICK_LABEL_WIDTH - 4,
-    lineHeight: 2 * VERTICAL_MARGIN,
+    lineHeight: TICK_LABEL_HEIGHT,
     textAlign: 'right',
   },
   canvas: { position: 'absolute', left: 0, top: 0 },

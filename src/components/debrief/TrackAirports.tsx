@@ -32,7 +32,7 @@ export function TrackAirports({ projection, size }: TrackAirportsProps) {
   return placeLabels(table, projection, size).map(({ ident, x, y }) => (
     <View key={`${x} ${y}`} style={[styles.airport, { left: x, top: y }]}>
       <View style={styles.symbol} />
-      <InstrumentText fontSize={12} color="textSecondary">
+      <InstrumentText fontSize={12} color="textSecondary" style={styles.ident}>
         {ident}
       </InstrumentText>
     </View>
@@ -72,6 +72,7 @@ function buildStyles(palette: Palette) {
       marginLeft: -LABEL_SIZE.width / 2,
       marginTop: -SYMBOL_SIZE / 2,
     },
+    ident: { paddingHorizontal: 3, borderRadius: 4, backgroundColor: palette.surface },
     symbol: {
       width: SYMBOL_SIZE,
       height: SYMBOL_SIZE,

@@ -74,7 +74,7 @@ export const debrief = {
     inProgress: 'Stop the recording on the panel, then share it.',
     formats: {
       g1000: { title: 'Garmin G1000 CSV', description: 'For ForeFlight and CloudAhoy' },
-      kml: { title: 'KML', description: 'Track and attitude, for Google Earth' },
+      kml: { title: 'KML', description: '3D flight, for Google Earth' },
       gpx: { title: 'GPX', description: 'Track, for logbooks and maps' },
     },
     data: { title: 'Flight data', description: 'CSV, 10 rows a second · {{size}}' },

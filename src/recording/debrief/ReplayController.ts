@@ -56,6 +56,8 @@ export class ReplayController {
   play(): void {
     if (this.positionMs >= this.log.durationMs) this.positionMs = 0;
     this.isPlaying = true;
+    // A drag reports no end if its view unmounts, as it does when a tablet window is resized.
+    this.isScrubbing = false;
     this.restartClock();
   }
 

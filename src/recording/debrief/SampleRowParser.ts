@@ -1,5 +1,6 @@
 import { SAMPLE_COLUMNS, type SampleColumn, type SampleRow } from '../format/sampleRow';
 import { DataFileError, type LineProblem } from './DataFileError';
+import { createRow } from './rowValues';
 
 /** Wide enough for any flight. They catch a decimal point that a spreadsheet has dropped. */
 const VALUE_RANGES: Readonly<Record<SampleColumn, readonly [number, number]>> = {
@@ -36,6 +37,7 @@ interface ColumnLayout {
 export class SampleRowParser {
   readonly fieldCount: number;
   private readonly layouts: readonly ColumnLayout[];
+  private readonly values: (number | null)[] = [];
   private previousTimeMs = 0;
 
   /** `getLineNumber` is called only to report a problem in the current line. */
@@ -50,17 +52,17 @@ export class SampleRowParser {
 
   parseRow(fields: readonly string[]): SampleRow {
     this.checkFieldCount(fields);
-    const values: Record<string, number | null> = {};
-    for (const layout of this.layouts) {
-      values[layout.column] = this.parseValue(fields[layout.fieldIndex].trim(), layout);
+    const { layouts, values } = this;
+    for (let index = 0; index < layouts.length; index++) {
+      values[index] = this.parseValue(fields[layouts[index].fieldIndex], layouts[index]);
     }
-    const { t } = values;
+    const t = values[0];
     if (t === null) this.throwProblem({ kind: 'notNumber', column: 't', value: '' });
     if (t < this.previousTimeMs) {
       this.throwProblem({ kind: 'timeOrder', column: 't', value: String(t) });
     }
     this.previousTimeMs = t;
-    return values as SampleRow;
+    return createRow(values);
   }
 
   private findColumn(names: readonly string[], column: SampleColumn): ColumnLayout {
@@ -87,14 +89,21 @@ export class SampleRowParser {
     }
   }
 
-  private parseValue(text: string, layout: ColumnLayout): number | null {
+  private parseValue(field: string, layout: ColumnLayout): number | null {
+    const value = +field;
+    // Most fields are plain numbers. A blank one also converts to 0.
+    const isPlain = value !== 0 && !(layout.isGroupable && field[field.length - 4] === '.');
+    if (isPlain && value >= layout.minimum && value <= layout.maximum) return value;
+    return this.parseLocalizedValue(field.trim(), layout);
+  }
+
+  private parseLocalizedValue(text: string, layout: ColumnLayout): number | null {
     if (text === '') return null;
     const { column, minimum, maximum } = layout;
     if (layout.isGroupable && AMBIGUOUS_NUMBER.test(text)) {
       this.throwProblem({ kind: 'ambiguousNumber', column, value: text });
     }
-    let value = Number(text);
-    if (Number.isNaN(value)) value = Number(text.replace(',', '.').replace('−', '-'));
+    const value = Number(text.replace(',', '.').replace('−', '-'));
     if (value >= minimum && value <= maximum) return value;
     return this.throwProblem(
       Number.isNaN(value)

@@ -1,35 +1,38 @@
 import { SAMPLE_COLUMNS, type SampleRow } from '../format/sampleRow';
+import { createRow } from './rowValues';
 import { findIndexAt } from './timeSearch';
 
 const COLUMN_COUNT = SAMPLE_COLUMNS.length;
 const BLOCK_ROW_COUNT = 4096;
+const UNKNOWN_VALUE = Infinity;
 
 /**
  * The rows of a recording in typed arrays, 40 MB for 10 hours. It grows a block at a time, so no
- * row is ever copied. A block holds its rows one after another, with NaN for an unknown value.
+ * row is ever copied. A block holds its rows one after another.
  */
 export class SampleTable {
   rowCount = 0;
   private readonly blocks: Float64Array[] = [];
+  private readonly values: (number | null)[] = [];
 
   appendRow(row: SampleRow): void {
     const offset = getRowOffset(this.rowCount++);
     if (offset === 0) this.blocks.push(new Float64Array(BLOCK_ROW_COUNT * COLUMN_COUNT));
     const block = this.blocks[this.blocks.length - 1];
     for (let columnIndex = 0; columnIndex < COLUMN_COUNT; columnIndex++) {
-      block[offset + columnIndex] = row[SAMPLE_COLUMNS[columnIndex]] ?? NaN;
+      block[offset + columnIndex] = row[SAMPLE_COLUMNS[columnIndex]] ?? UNKNOWN_VALUE;
     }
   }
 
   getRow(rowIndex: number): SampleRow {
     const block = this.getBlock(rowIndex);
     const offset = getRowOffset(rowIndex);
-    const row: Record<string, number | null> = {};
+    const { values } = this;
     for (let columnIndex = 0; columnIndex < COLUMN_COUNT; columnIndex++) {
       const value = block[offset + columnIndex];
-      row[SAMPLE_COLUMNS[columnIndex]] = Number.isNaN(value) ? null : value;
+      values[columnIndex] = value === UNKNOWN_VALUE ? null : value;
     }
-    return row as SampleRow;
+    return createRow(values);
   }
 
   /** Returns the index of the last row at or before `timeMs`, or -1. */

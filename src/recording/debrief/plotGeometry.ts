@@ -4,6 +4,8 @@ import type { UnitSet } from '../../utils/units';
 import type { PlotQuantity } from './FlightAnalyzer';
 import type { PlotPoint, PlotSeries } from './PeakDownsampler';
 
+/** In points. A plot too low for three ticks has them only at its limits. */
+const TICK_SPACING = 26;
 const MINUTE_MS = 60_000;
 const TIME_STEPS_MS = [1 / 60, 1 / 12, 1 / 6, 0.5, 1, 2, 5, 10, 15, 30, 60, 120, 360, 1440].map(
   (minutes) => Math.round(minutes * MINUTE_MS),
@@ -48,8 +50,7 @@ export function buildPlotGeometry(series: PlotSeries, axis: ValueAxis, box: Plot
   if (series.maximum === null) return { linePath: '', areaPath: '', ticks: [] };
   const { siPerUnit, baseline } = axis;
   const [low, high] = computeValueRange(series, axis);
-  const tickCount = Math.max(Math.floor(box.height / 26), 2);
-  const scale = scaleLinear([low, high], [box.height, 0]).nice(tickCount);
+  const scale = scaleLinear([low, high], [box.height, 0]).nice(5);
   const [bottom, top] = scale.domain();
   const shape = area<PlotPoint>()
     .defined(({ value }) => value !== null)
@@ -58,7 +59,8 @@ export function buildPlotGeometry(series: PlotSeries, axis: ValueAxis, box: Plot
     .y1(({ value }) => scale((value ?? 0) / siPerUnit));
   const linePath = shape.lineY1()(series.points) ?? '';
   const areaPath = shape(series.points) ?? '';
-  const tickValues = box.height < 56 ? [bottom, top] : scale.ticks(tickCount);
+  const tickValues =
+    box.height < 3 * TICK_SPACING ? [bottom, top] : scale.ticks(box.height / TICK_SPACING);
   return { linePath, areaPath, ticks: tickValues.map((value) => ({ value, y: scale(value) })) };
 }
 

@@ -8,6 +8,26 @@ export const MAXIMUM_ROW_INTERVAL_MS = 1000;
 
 export type PositionedRow = SampleRow & { readonly lat: number; readonly lon: number };
 
+/** `values` follows `SAMPLE_COLUMNS`. A literal is several times faster to fill than computed keys. */
+export function createRow(values: readonly (number | null)[]): SampleRow {
+  return {
+    t: values[0] ?? 0,
+    lat: values[1],
+    lon: values[2],
+    gpsAltM: values[3],
+    baroAltM: values[4],
+    gsKt: values[5],
+    trackDeg: values[6],
+    pitchDeg: values[7],
+    rollDeg: values[8],
+    headingDeg: values[9],
+    vsFpm: values[10],
+    iasEstKt: values[11],
+    slipG: values[12],
+    gLoad: values[13],
+  };
+}
+
 export function hasPosition(row: SampleRow): row is PositionedRow {
   return row.lat !== null && row.lon !== null;
 }

@@ -7,8 +7,8 @@ const METERS_PER_DEGREE = computeDistanceM(
   { latitudeDeg: 0, longitudeDeg: 0 },
   { latitudeDeg: 1, longitudeDeg: 0 },
 );
-/** Keeps the GPS noise of a parked aircraft from filling the view. */
-const MINIMUM_EXTENT_M = 500;
+/** A parked aircraft is shown on its airfield, and not as magnified GPS noise. */
+const MINIMUM_EXTENT_M = 1500;
 
 /** An equirectangular projection, north up, with its origin at the box's top left corner. */
 export interface TrackProjection {

@@ -1,9 +1,9 @@
 import { wrapDegrees360 } from '../../utils/angles';
 import { getGeoidHeightM } from '../../utils/geoid';
 import { HPA_PER_INHG, METERS_PER_FOOT } from '../../utils/units';
-import { getPosition, hasPosition } from '../debrief/rowValues';
+import { getPosition, hasPosition, type PositionedRow } from '../debrief/rowValues';
 import { findChangeAt } from '../debrief/timeSearch';
-import { formatField, type SampleRow } from '../format/sampleRow';
+import { formatField } from '../format/sampleRow';
 import { cacheByLocation } from './cacheByLocation';
 import { getHeadingTrueDeg, getVariationDeg } from './directions';
 import { formatRowTime, type ExportedFlight, type ExportFormat } from './exportFormat';
@@ -50,7 +50,8 @@ function* generateG1000Log(flight: ExportedFlight): Iterable<string> {
   yield '#airframe_info, log_version="1.00", airframe_name="Levelwing", mode=NORMAL,\n';
   yield formatLine(({ unit }) => unit);
   yield formatLine(({ name }) => name);
-  for (const row of flight.rows) {
+  // Some readers take a blank position for 0° N, 0° E.
+  for (const row of flight.rows.filter(hasPosition)) {
     const fields = formatFields(flight, row);
     yield formatLine(({ name }) => fields[name] ?? '');
   }
@@ -60,10 +61,11 @@ function formatLine(getField: (column: (typeof COLUMNS)[number]) => string): str
   return `${COLUMNS.map((column) => getField(column).padStart(column.width)).join(',')}\n`;
 }
 
-function formatFields(flight: ExportedFlight, row: SampleRow): Fields {
+function formatFields(flight: ExportedFlight, row: PositionedRow): Fields {
   const { metadata } = flight;
   const time = formatRowTime(flight, row);
-  const qnhHpa = findChangeAt(metadata.settingsChanges, row.t)?.settings.qnhHpa;
+  const settings = findChangeAt(metadata.settingsChanges, row.t)?.settings;
+  const isBarometric = settings?.altSource === 'baro' && row.baroAltM !== null;
   const variationDeg = getVariationDeg(metadata, row);
   return {
     'Lcl Date': time.slice(0, 10),
@@ -71,8 +73,9 @@ function formatFields(flight: ExportedFlight, row: SampleRow): Fields {
     UTCOfst: '+00:00',
     Latitude: formatField(row.lat, 7),
     Longitude: formatField(row.lon, 7),
-    AltB: formatFeet(row.baroAltM),
-    BaroA: formatField(qnhHpa === undefined ? null : qnhHpa / HPA_PER_INHG, 2),
+    // Readers take AltB for the altitude, so it is the panel's even when that came from GPS.
+    AltB: formatFeet(isBarometric ? row.baroAltM : (row.gpsAltM ?? row.baroAltM)),
+    BaroA: formatField(isBarometric ? settings.qnhHpa / HPA_PER_INHG : null, 2),
     AltMSL: formatFeet(row.gpsAltM),
     GndSpd: formatField(row.gsKt, 2),
     VSpd: formatField(row.vsFpm, 2),
@@ -86,7 +89,7 @@ function formatFields(flight: ExportedFlight, row: SampleRow): Fields {
     AltGPS: formatFeet(getEllipsoidHeightM(row)),
     TAS: formatField(row.iasEstKt, 0),
     MagVar: formatField(variationDeg, 1),
-    GPSfix: getFixType(row),
+    GPSfix: row.gpsAltM === null ? '2D' : '3D',
   };
 }
 
@@ -94,18 +97,12 @@ function formatFeet(heightM: number | null): string {
   return formatField(heightM === null ? null : heightM / METERS_PER_FOOT, 1);
 }
 
-function formatMagneticDirection(trueDeg: number | null, variationDeg: number | null): string {
-  if (trueDeg === null || variationDeg === null) return '';
+function formatMagneticDirection(trueDeg: number | null, variationDeg: number): string {
+  if (trueDeg === null) return '';
   // Rounded before it is wrapped, so that 359.96 becomes 0.0.
   return formatField(wrapDegrees360(Math.round((trueDeg - variationDeg) * 10) / 10), 1);
 }
 
-function getEllipsoidHeightM(row: SampleRow): number | null {
-  if (row.gpsAltM === null || !hasPosition(row)) return null;
-  return row.gpsAltM + getCachedGeoidHeightM(getPosition(row));
-}
-
-function getFixType(row: SampleRow): string {
-  if (!hasPosition(row)) return 'NoSoln';
-  return row.gpsAltM === null ? '2D' : '3D';
+function getEllipsoidHeightM(row: PositionedRow): number | null {
+  return row.gpsAltM === null ? null : row.gpsAltM + getCachedGeoidHeightM(getPosition(row));
 }

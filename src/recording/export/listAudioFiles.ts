@@ -1,0 +1,22 @@
+import type { FileStorage } from '../../services/recordingServices';
+import { isAudioFileName } from '../format/fileNames';
+import { listRecordingFiles } from '../format/recordingDirectory';
+import { readRecordingMetadata } from '../format/recordingMetadata';
+import type { Recording } from '../recording';
+
+export interface AudioFile {
+  readonly filePath: string;
+  readonly mimeType: string;
+  /** Null for a file that the metadata does not list. */
+  readonly startMs: number | null;
+}
+
+/** Includes audio whose metadata the user has deleted: it cannot be replayed, but can be shared. */
+export function listAudioFiles(files: FileStorage, recording: Recording): AudioFile[] {
+  const { audioSegments } = readRecordingMetadata(files, recording);
+  const unlistedFiles = listRecordingFiles(files, recording)
+    .filter((path) => isAudioFileName(path) && files.getFileSize(path) !== 0)
+    .filter((path) => !audioSegments.some(({ filePath }) => filePath === path))
+    .map((filePath) => ({ filePath, mimeType: 'audio/*', startMs: null }));
+  return [...audioSegments, ...unlistedFiles];
+}
