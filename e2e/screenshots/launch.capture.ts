@@ -14,6 +14,6 @@ const ALIGNMENT_SCENARIOS = {
 for (const [stateName, scenario] of Object.entries(ALIGNMENT_SCENARIOS)) {
   captureState(stateName, async (page, colorMode) => {
     await openApp(page, { scenario, settings: { colorMode, disclaimerAccepted: true } });
-    await advanceTime(page, 3);
+    await advanceTime(page, 5);
   });
 }

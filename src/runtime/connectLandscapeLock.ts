@@ -1,14 +1,16 @@
 import type { AttitudeState } from '../estimation/attitude/types';
-import type { Unsubscribe } from '../utils/EventChannel';
+import { i18n } from '../i18n';
+import { combineSubscriptions, type Unsubscribe } from '../utils/EventChannel';
 import type { CoreRuntime } from './coreRuntime';
 
 const MINIMUM_INVERTED_ROLL_DEG = 135;
 
-/**
- * Releases the landscape side while the device is being handled, and locks it again afterwards.
- * A phone that is mounted the other way up after launch therefore turns its screen.
- */
-export function connectLandscapeLock({ flightSession, services }: CoreRuntime): Unsubscribe {
+/** Lets the screen follow a phone that is mounted the other way up after its side was locked. */
+export function connectLandscapeLock(runtime: CoreRuntime): Unsubscribe {
+  return combineSubscriptions([releaseLockWhileHandled(runtime), offerRotationInFlight(runtime)]);
+}
+
+function releaseLockWhileHandled({ flightSession, services }: CoreRuntime): Unsubscribe {
   const { display } = services;
   return flightSession.stateStore.subscribe((state, previousState) => {
     const isHandled = isDeviceHandled(state.attitude);
@@ -17,11 +19,33 @@ export function connectLandscapeLock({ flightSession, services }: CoreRuntime): 
   });
 }
 
+/**
+ * In flight the sensors cannot tell a turned phone from a slow roll to inverted, where a turned
+ * screen would show the aircraft upright. The pilot therefore decides.
+ */
+function offerRotationInFlight({ flightSession, services, toastStore }: CoreRuntime): Unsubscribe {
+  const { display } = services;
+  let hasDeviceMoved = false;
+  return flightSession.stateStore.subscribe(({ attitude }) => {
+    hasDeviceMoved ||= attitude.reason === 'deviceMoved';
+    if (!hasDeviceMoved || attitude.rollDeg === null) return;
+    hasDeviceMoved = false;
+    if (display.isTablet || !attitude.isInFlight || !isInverted(attitude)) return;
+    toastStore.getState().showToast({
+      message: i18n.t('launch.rotation.question'),
+      action: {
+        label: i18n.t('launch.rotation.action'),
+        onPress: () => void display.lockCurrentLandscapeSide(),
+      },
+    });
+  });
+}
+
 function isDeviceHandled(attitude: AttitudeState): boolean {
-  const isInverted = Math.abs(attitude.rollDeg ?? 0) > MINIMUM_INVERTED_ROLL_DEG;
-  return (
-    (attitude.status === 'aligning' && attitude.alignment.hasMotionWarning) ||
-    attitude.reason === 'deviceMoved' ||
-    (isInverted && !attitude.isInFlight)
-  );
+  if (attitude.status === 'aligning') return attitude.alignment.hasMotionWarning;
+  return !attitude.isInFlight && isInverted(attitude);
+}
+
+function isInverted({ rollDeg }: AttitudeState): boolean {
+  return rollDeg !== null && Math.abs(rollDeg) > MINIMUM_INVERTED_ROLL_DEG;
 }

@@ -37,6 +37,7 @@ export const launch = {
       left: 'Nose points left',
     },
   },
+  rotation: { question: 'Is the screen upside down?', action: 'Turn screen' },
   status: {
     mount: {
       upright: 'Mount: upright',

@@ -5,7 +5,7 @@ export const trims = {
   increase: 'Increase {{name}}',
   pitchZero: {
     label: 'Pitch zero',
-    total: '{{angle}} in all',
+    total: 'total {{angle}}',
     zeroed: 'Pitch zeroed',
     zeroedInBank: 'Pitch zeroed in a bank',
     zeroedInClimb: 'Pitch zeroed in a climb',
@@ -21,7 +21,7 @@ export const trims = {
     done: 'Done',
     confirm: {
       title: 'Place device flat and level',
-      message: 'Face up on a level surface, so that it does not rock. It then measures for 3 s.',
+      message: 'Lay it face up where it cannot rock. The measurement takes 3\u00a0s.',
     },
     measuring: { title: 'Measuring', message: 'Keep your hands off the device.' },
     stored: {
