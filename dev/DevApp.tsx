@@ -10,6 +10,11 @@ import { parseLaunchOptions, type LaunchOptions } from './launchOptions';
 import { ScenarioMenu } from './ScenarioMenu';
 import { SCENARIOS, type ScenarioName } from './scenarios';
 
+declare global {
+  /** The running app's fakes, for the debugger's console and the browser benchmarks. */
+  var fakeServices: Omit<ReturnType<typeof createFakeServices>, 'keyValueStorage'>;
+}
+
 /** The app on simulated sensors, with a menu that restarts it in another scenario. */
 export function DevApp() {
   const [options, setOptions] = useState<LaunchOptions | null>(null);
@@ -57,6 +62,9 @@ function SimulatedApp({ scenarioName }: SimulatedAppProps) {
     // Settings survive a reload.
     keyValueStorage: AsyncStorage,
   }));
+  useEffect(() => {
+    globalThis.fakeServices = services;
+  }, [services]);
   return <App services={services} />;
 }
 

@@ -49,7 +49,8 @@ export class FakeSensorSource implements SensorSource {
 
   async requestAccess(): Promise<void> {}
 
-  private advanceSimulator(): void {
+  /** Delivers the samples up to the system's monotonic time. */
+  advanceSimulator(): void {
     const nowMs = this.system.getMonotonicTimeMs();
     this.startMs ??= nowMs;
     this.simulator.advanceTo((nowMs - this.startMs) / 1000);

@@ -14,6 +14,7 @@ const DEFAULT_BATTERY_STATE: BatteryState = { level: 0.82, isCharging: false };
 /** The device services with the controls and records that tests use. */
 export interface FakeDeviceServices extends DeviceServices {
   readonly simulator: FlightSimulator;
+  readonly sensors: FakeSensorSource;
   readonly location: FakeLocationSource;
   readonly display: FakeDisplayService;
   readonly battery: FakeBatterySource;
