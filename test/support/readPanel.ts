@@ -1,9 +1,16 @@
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { act, screen, within } from '@testing-library/react-native';
+import { act, cleanup, screen, within } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 
 // These helpers read what the live panel draws, also while another screen covers it.
 const INCLUDE_HIDDEN = { includeHiddenElements: true };
+
+// Reanimated unregisters styles and frame callbacks on the next frame. Unless that frame runs
+// before the next test replaces the fake clock, the watchdog's frame loop never starts again.
+afterEach(() => {
+  cleanup();
+  jest.advanceTimersByTime(50);
+});
 
 export function getPanelElements(testID) {
   const panel = screen.getByTestId('instrument-panel', INCLUDE_HIDDEN);
