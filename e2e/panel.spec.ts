@@ -60,7 +60,6 @@ test('steady flight causes at most 5 React commits a second', async ({ page }) =
   const [endCount, endS] = await readProgress();
 
   const commitsPerS = (endCount - startCount) / (endS - startS);
-  console.log(commitsPerS);
   expect(commitsPerS).toBeGreaterThan(0);
   expect(commitsPerS).toBeLessThanOrEqual(5);
 });
