@@ -35,9 +35,15 @@ test('a long move sends the airports of the new area', () => {
   expect(nearbyAirports.map(({ ident }) => ident)).toContain('KRDD');
 });
 
-test('a wide range leaves out the smaller airports', () => {
+test('a wide range leaves out the smaller airports where they are many', () => {
   const { nearbyAirports } = takeChangesWith({ appearance: { rangeM: 370_400 } });
   expect(new Set(nearbyAirports.map(({ kind }) => kind))).toEqual(new Set(['large']));
+});
+
+test('a wide range keeps the smaller airports where they are few', () => {
+  const ownship = { position: { latitudeDeg: 66, longitudeDeg: 160 }, headingTrueDeg: 0 };
+  const { nearbyAirports } = takeChangesWith({ ownship, appearance: { rangeM: 370_400 } });
+  expect(nearbyAirports.map(({ kind }) => kind)).toContain('medium');
 });
 
 test('a grown track sends only its new points', () => {

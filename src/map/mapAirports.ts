@@ -5,13 +5,15 @@ import type { MapAirport } from './mapUpdate';
 
 /** The corners of the pane are at most this many ring radii from its centre. */
 const VISIBLE_RADIUS_IN_RANGES = 4;
-const MAXIMUM_COUNT_PER_KIND = 200;
+const MAXIMUM_AIRPORT_COUNT = 200;
+/** With more airports than this in view, their labels crowd each other out. */
+const CROWDED_AIRPORT_COUNT = 100;
 
-/** Each kind leaves the map beyond a range at which it would crowd out the larger ones. */
-const KIND_LIMITS = [
-  { lastKind: 'large', maximumRangeM: Infinity },
-  { lastKind: 'medium', maximumRangeM: 100_000 },
-  { lastKind: 'seaplaneBase', maximumRangeM: 40_000 },
+/** Up to `guaranteedRangeM` a kind is always drawn, and beyond it only if it is not crowded. */
+const KIND_RANGES = [
+  { lastKind: 'large', guaranteedRangeM: Infinity },
+  { lastKind: 'medium', guaranteedRangeM: 100_000 },
+  { lastKind: 'seaplaneBase', guaranteedRangeM: 20_000 },
 ] as const;
 
 export function convertToMapAirport(airport: Airport): MapAirport {
@@ -24,14 +26,13 @@ export function findMapAirports(
   center: GeoPosition,
   rangeM: number,
 ): MapAirport[] {
-  const airports = KIND_LIMITS.filter(({ maximumRangeM }) => rangeM <= maximumRangeM).flatMap(
-    ({ lastKind }) =>
-      table.findNearest(center, {
-        lastKind,
-        maximumCount: MAXIMUM_COUNT_PER_KIND,
-        maximumDistanceM: rangeM * VISIBLE_RADIUS_IN_RANGES,
-      }),
-  );
+  const maximumDistanceM = rangeM * VISIBLE_RADIUS_IN_RANGES;
+  const airports = KIND_RANGES.flatMap(({ lastKind, guaranteedRangeM }) => {
+    const isGuaranteed = rangeM <= guaranteedRangeM;
+    const maximumCount = isGuaranteed ? MAXIMUM_AIRPORT_COUNT : CROWDED_AIRPORT_COUNT;
+    const nearest = table.findNearest(center, { lastKind, maximumCount, maximumDistanceM });
+    return isGuaranteed || nearest.length < maximumCount ? nearest : [];
+  });
   const airportsById = new Map(airports.map((airport) => [airport.id, airport]));
   return [...airportsById.values()]
     .sort((first, second) => first.id - second.id)

@@ -5,6 +5,7 @@ export const MAXIMUM_TILE_ZOOM = 6;
 export const TILE_LAYER_NAMES = [
   'sea',
   'land',
+  'landCuts',
   'rivers',
   'lakes',
   'regionBorders',

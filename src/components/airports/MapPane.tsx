@@ -59,8 +59,9 @@ function buildStyles(palette: Palette) {
       flex: 1,
       overflow: 'hidden',
       backgroundColor: palette.background,
-      borderTopColor: palette.border,
-      borderTopWidth: 1,
+      // Separates the land from the ground of the horizon, which has the same shade.
+      borderTopColor: palette.background,
+      borderTopWidth: 4,
     },
     controls: { flex: 1, gap: 8, padding: PANE_PADDING, pointerEvents: 'box-none' },
     codeRow: { flexDirection: 'row', gap: 8, minHeight: 56 },

@@ -77,5 +77,9 @@ export function createDestinationFeature(
     offsetX: DESTINATION_RADIUS_PX + 2 * LABEL_GAP_PX,
     declutterMode: 'obstacle',
   });
-  return createFeature(new Point(coordinate), { image: ring, text: label }, { image: dot });
+  return createFeature(
+    new Point(coordinate),
+    { image: ring, text: label },
+    { image: dot, zIndex: 1 },
+  );
 }

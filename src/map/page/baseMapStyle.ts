@@ -7,14 +7,19 @@ import { TILE_LAYER_NAMES, type TileLayerName, type TownProperties } from '../ti
 import { createLabel, mixColors } from './styleParts';
 
 /** A town is named if it has this many thousand inhabitants at a resolution of 100 m a pixel. */
-const TOWN_THRESHOLD_THOUSANDS = 8;
+const TOWN_THRESHOLD_THOUSANDS = 6;
+/** The threshold rises with the resolution to this power. */
+const TOWN_THRESHOLD_EXPONENT = 1.2;
 
 export function createBaseMapStyle(colors: MapColors): StyleFunction {
   const water = new Fill({ color: colors.background });
+  const landColor = mixColors(colors, 0.13);
   const shore = new Stroke({ color: mixColors(colors, 0.42), width: 1 });
   const styles: Record<Exclude<TileLayerName, 'towns'>, Style> = {
     sea: new Style({ fill: water }),
-    land: new Style({ fill: new Fill({ color: mixColors(colors, 0.13) }), stroke: shore }),
+    land: new Style({ fill: new Fill({ color: landColor }), stroke: shore }),
+    // Covers the shoreline that the antimeridian would otherwise draw across land.
+    landCuts: new Style({ stroke: new Stroke({ color: landColor, width: 3, lineCap: 'butt' }) }),
     rivers: new Style({ stroke: new Stroke({ color: colors.background, width: 2.5 }) }),
     lakes: new Style({ fill: water, stroke: shore }),
     regionBorders: new Style({
@@ -35,7 +40,11 @@ export function createBaseMapStyle(colors: MapColors): StyleFunction {
 
 function createTownStyle(town: FeatureLike, resolution: number, colors: MapColors) {
   const { name, populationThousands } = town.getProperties() as TownProperties;
-  if (populationThousands < TOWN_THRESHOLD_THOUSANDS * (resolution / 100) ** 1.4) return undefined;
+  if (
+    populationThousands <
+    TOWN_THRESHOLD_THOUSANDS * (resolution / 100) ** TOWN_THRESHOLD_EXPONENT
+  )
+    return undefined;
   return new Style({
     text: createLabel(colors, {
       text: name,
