@@ -13,5 +13,4 @@ module.exports = {
   userInterfaceStyle,
   backgroundColor,
   ios: { supportsTablet: true },
-  web: { favicon: '../assets/favicon.png' },
 };

@@ -55,4 +55,3 @@ writeImage('adaptive-icon-foreground.png', drawWings(day), adaptiveOptions);
 writeImage('adaptive-icon-monochrome.png', drawWingsStroke('#000', outlineWidth), adaptiveOptions);
 // The color mode is unknown at launch, so the splash uses the night palette.
 writeImage('splash-icon.png', drawRoundedLogo(night));
-writeImage('favicon.png', drawRoundedLogo(day), { sizePx: 64 });

@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSheetPlacement } from '../hooks/useSheetPlacement';
 import { AppText } from './AppText';
 import { HorizonChip } from './HorizonChip';
 import { IconButton } from './IconButton';
@@ -20,11 +21,15 @@ export interface ScreenLayoutProps {
 export function ScreenLayout({ title, children, headerActions, sheet }: ScreenLayoutProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const placement = useSheetPlacement();
+  const insets = useSafeAreaInsets();
+  // The header ends before an open sheet, which would cover the live horizon.
+  const coveredWidth = sheet && placement.edge === 'right' ? placement.width - insets.right : 0;
   return (
     <View style={styles.fill}>
       <SafeAreaView style={styles.fill}>
         <View style={styles.column}>
-          <View style={styles.header}>
+          <View style={[styles.header, { marginRight: coveredWidth }]}>
             <IconButton
               iconName="chevron-back"
               label={t('common.back')}
@@ -33,7 +38,7 @@ export function ScreenLayout({ title, children, headerActions, sheet }: ScreenLa
             <AppText role="heading" variant="title" numberOfLines={1} style={styles.fill}>
               {title}
             </AppText>
-            {headerActions}
+            {coveredWidth === 0 && headerActions}
             <HorizonChip />
           </View>
           {children}
