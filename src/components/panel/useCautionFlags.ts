@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useHeldValue } from '../../hooks/useHeldValue';
 import { useFlightState } from '../../hooks/useRuntime';
 
-/** A condition near its threshold would otherwise make its flag flicker. */
+/** A condition near its threshold would make its flag flicker. The filter holds its own reasons. */
 const HOLD_DURATION_MS = 1500;
 
 export interface CautionFlag {
@@ -21,7 +21,7 @@ export function useCautionFlags(): CautionFlag[] {
     hasAltitudeDisagreement: altitude.hasSourceDisagreement,
     isFieldImplausible: heading.isFieldImplausible,
   }));
-  const degradedReason = useHeldValue(conditions.degradedReason, HOLD_DURATION_MS);
+  const { degradedReason } = conditions;
   const hasAltitudeFlag = useHeldValue(
     conditions.hasAltitudeDisagreement || null,
     HOLD_DURATION_MS,
@@ -33,7 +33,7 @@ export function useCautionFlags(): CautionFlag[] {
     reason: t(`panel.flags.${name}.reason`),
   });
   const flags: CautionFlag[] = [];
-  if (conditions.hasAttitude && degradedReason !== null) {
+  if (degradedReason !== null) {
     const reason = t(`panel.attitude.reasons.${degradedReason}`);
     flags.push({ title: t('panel.flags.crossCheck'), reason });
   }
