@@ -3,7 +3,7 @@ import { WINDOW_SIZES } from './preview';
 
 const OUTPUT_DIRECTORY = 'screenshots';
 const COLOR_MODES = ['day', 'night', 'nvc'];
-const LAYOUT_DELAY_MS = 400;
+const LAYOUT_STEP_MS = 200;
 
 /**
  * Registers one test per colour mode that writes `screenshots/<stateName>/<mode>-<size>.png`.
@@ -19,8 +19,8 @@ export function captureState(stateName, reachState, sizeNames = Object.keys(WIND
       await pauseClock(page);
       for (const sizeName of sizeNames) {
         await page.setViewportSize(WINDOW_SIZES[sizeName]);
-        for (let stepIndex = 0; stepIndex < 2; stepIndex++) {
-          await page.waitForTimeout(LAYOUT_DELAY_MS / 2);
+        for (let stepIndex = 0; stepIndex < getLayoutStepCount(page); stepIndex++) {
+          await page.waitForTimeout(LAYOUT_STEP_MS);
           await page.clock.runFor(100);
         }
         await page.screenshot({
@@ -33,6 +33,12 @@ export function captureState(stateName, reachState, sizeNames = Object.keys(WIND
 
 async function pauseClock(page) {
   // Each frame has its own clock, and none can be paused in its past.
-  const timesMs = await Promise.all(page.frames().map((frame) => frame.evaluate(() => Date.now())));
-  await page.clock.pauseAt(Math.max(...timesMs) + 1000);
+  const nowMs = await page.evaluate(() => Date.now());
+  await page.clock.setSystemTime(nowMs);
+  await page.clock.pauseAt(nowMs + 1000);
+}
+
+/** The map's frame needs longer than the app to load and draw. */
+function getLayoutStepCount(page) {
+  return page.frames().length > 1 ? 10 : 2;
 }

@@ -25,5 +25,11 @@ export const TEXT_STYLES = {
   },
   body: { fontSize: 15, lineHeight: 21 },
   caption: { fontSize: 13, lineHeight: 18 },
-  number: { fontFamily: FONT_FAMILIES.instrument, fontSize: 18, fontVariant: ['tabular-nums'] },
+  number: {
+    fontFamily: FONT_FAMILIES.instrument,
+    fontSize: 18,
+    fontVariant: ['tabular-nums'],
+    // Any spacing stops the font from joining "---" into one dash.
+    letterSpacing: 0.2,
+  },
 } satisfies Record<string, TextStyle>;
