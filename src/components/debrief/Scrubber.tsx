@@ -43,28 +43,31 @@ export function Scrubber({ replay, axis, label, cursorStyle, children, testID }:
   const animatedStyle = useAnimatedStyle(() => ({ transform: [{ translateX: cursorX.get() }] }));
 
   return (
-    <GestureDetector gesture={createGesture(replay, axis, testID)} touchAction="pan-y">
-      <View
-        accessible
-        role="slider"
-        aria-label={label}
-        aria-valuemin={0}
-        aria-valuemax={Math.floor(durationMs / 1000)}
-        aria-valuenow={Math.floor(announcedMs / 1000)}
-        aria-valuetext={t('debrief.replay.positionValue', {
-          elapsed: formatElapsedTime(announcedMs),
-          duration: formatElapsedTime(durationMs),
-        })}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={({ nativeEvent }) =>
-          replay.seekBy(nativeEvent.actionName === 'increment' ? stepMs : -stepMs)
-        }
-        style={StyleSheet.absoluteFill}
-      >
+    <>
+      <View aria-hidden style={StyleSheet.absoluteFill}>
         {children}
         <Animated.View style={[styles.cursor, cursorStyle, animatedStyle]} />
       </View>
-    </GestureDetector>
+      <GestureDetector gesture={createGesture(replay, axis, testID)} touchAction="pan-y">
+        <View
+          accessible
+          role="slider"
+          aria-label={label}
+          aria-valuemin={0}
+          aria-valuemax={Math.floor(durationMs / 1000)}
+          aria-valuenow={Math.floor(announcedMs / 1000)}
+          aria-valuetext={t('debrief.replay.positionValue', {
+            elapsed: formatElapsedTime(announcedMs),
+            duration: formatElapsedTime(durationMs),
+          })}
+          accessibilityActions={ACCESSIBILITY_ACTIONS}
+          onAccessibilityAction={({ nativeEvent }) =>
+            replay.seekBy(nativeEvent.actionName === 'increment' ? stepMs : -stepMs)
+          }
+          style={StyleSheet.absoluteFill}
+        />
+      </GestureDetector>
+    </>
   );
 }
 
@@ -88,5 +91,5 @@ function createGesture(replay: ReplayController, axis: TimeAxis, testID: string)
 }
 
 const styles = StyleSheet.create({
-  cursor: { position: 'absolute', left: 0, pointerEvents: 'none' },
+  cursor: { position: 'absolute', left: 0 },
 });
