@@ -22,3 +22,4 @@ captureMap('map-grid', { scenario: 'noMapTiles', settings: { lastAirportCode: 'K
 captureMap('map-gps-lost', { scenario: 'gpsLost', settings: { lastAirportCode: 'KPAO' } });
 captureMap('map-no-position', { scenario: 'locationDenied' });
 captureMap('map-not-found', { typedCode: 'ZZZZ' });
+captureMap('map-split-screen', { settings: { lastAirportCode: 'KSJC' }, sizeName: 'splitScreen' });

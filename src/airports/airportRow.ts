@@ -43,6 +43,9 @@ export function decodeAirportRow(row: string, id: number): Airport {
 
 /** Decodes only the fields that the table indexes. */
 export function decodeAirportRowKeys(row: string): { codes: string[]; kindIndex: number } {
-  const fields = row.split(FIELD_SEPARATOR, 2);
-  return { codes: fields[0].split(CODE_SEPARATOR), kindIndex: Number(fields[1]) };
+  const codesLength = row.indexOf(FIELD_SEPARATOR);
+  return {
+    codes: row.slice(0, codesLength).split(CODE_SEPARATOR),
+    kindIndex: Number(row[codesLength + 1]),
+  };
 }
