@@ -1,8 +1,10 @@
 import { captureState } from '../support/captureState';
 import { pressButtons } from '../support/pressButtons';
-import { advanceTime, openPanel } from '../support/preview';
+import { advanceTime, openPanel, WINDOW_SIZES } from '../support/preview';
 
-const SMALL_SIZES = ['smallPhone', 'splitScreen'];
+// The map loads only while the clock runs, so the sizes that show it come first.
+const ALL_SIZES = [...new Set(['tabletPortrait', 'splitScreen', ...Object.keys(WINDOW_SIZES)])];
+const SMALL_SIZES = ['splitScreen', 'smallPhone'];
 const TRIMS = { pitchZeroDeg: 2.5, rollOffsetDeg: -1.2, magHeadingOffsetDeg: 4 };
 
 /** `durationS` counts from the end of alignment. Without `sizeNames` every size is captured. */
@@ -29,7 +31,6 @@ const PANEL_STATES = {
   attitudeFailed: { durationS: 6, scenario: 'gyroStopped' },
   spiralDive: { durationS: 18, scenario: 'spiralDive' },
   noseHigh: { durationS: 16, scenario: 'noseHighUpset', sizeNames: SMALL_SIZES },
-  vertical: { durationS: 13.2, scenario: 'aerobatics', sizeNames: SMALL_SIZES },
   inverted: { durationS: 40, scenario: 'aerobatics', sizeNames: SMALL_SIZES },
   highAltitude: { durationS: 2, scenario: 'pressurizedCabin', sizeNames: SMALL_SIZES },
   cabinAltitude: {
@@ -39,20 +40,38 @@ const PANEL_STATES = {
     sizeNames: SMALL_SIZES,
   },
   belowSeaLevel: { durationS: 2, scenario: 'belowSeaLevel', sizeNames: SMALL_SIZES },
+  crossCheck: { durationS: 4, scenario: 'heavyVibration', sizeNames: SMALL_SIZES },
+  deviceMoved: { durationS: 10, scenario: 'deviceMoved', sizeNames: SMALL_SIZES },
   flatMount: { durationS: 10, scenario: 'tableRoll', sizeNames: SMALL_SIZES },
   pitchZeroHint: { durationS: 2, scenario: 'untrimmedMountParked', sizeNames: SMALL_SIZES },
   pitchZeroFlag: { durationS: 25, scenario: 'untrimmedMount', sizeNames: SMALL_SIZES },
 };
 
-captureState('panel-besideSheet', async (page, colorMode) => {
-  await openPanel(page, { scenario: 'gpsLost', settings: { colorMode }, calibration: TRIMS });
-  await advanceTime(page, 14);
-  await pressButtons(page, 'Edit the wind');
-});
+captureState(
+  'panel-besideSheet',
+  async (page, colorMode) => {
+    await openPanel(page, { scenario: 'gpsLost', settings: { colorMode }, calibration: TRIMS });
+    await advanceTime(page, 14);
+    await pressButtons(page, 'Edit the wind');
+  },
+  ALL_SIZES,
+);
 
-for (const [stateName, { durationS, sizeNames, settings, ...options }] of Object.entries(
-  PANEL_STATES,
-)) {
+captureState(
+  'panel-vertical',
+  async (page, colorMode) => {
+    await openPanel(page, { scenario: 'aerobatics', settings: { colorMode } });
+    const isZenithHidden = () =>
+      page.getByTestId('pitch-rung-90').evaluate((rung) => rung.style.opacity === '0');
+    while (await isZenithHidden()) await advanceTime(page, 0.2);
+  },
+  ['smallPhone'],
+);
+
+for (const [
+  stateName,
+  { durationS, sizeNames = ALL_SIZES, settings, ...options },
+] of Object.entries(PANEL_STATES)) {
   captureState(
     `panel-${stateName}`,
     async (page, colorMode) => {

@@ -47,7 +47,7 @@ const REFERENCE_SIZE = { width: 667, compactWidth: 450, height: 375 };
 /** The share of a larger frame's extra size that goes to text and tapes, not to the horizon. */
 const SCALE_GROWTH = 0.55;
 const MAXIMUM_SCALE = 1.5;
-const MAXIMUM_TAPE_HEIGHT = 520;
+const MAXIMUM_TAPE_HEIGHT = 640;
 const LADDER_HALF_RANGE_DEG = 17.5;
 /** The roll scale ends at 60° of bank. */
 const ROLL_SCALE_WIDTH_PER_RADIUS = Math.sin(Math.PI / 3);

@@ -29,8 +29,8 @@ export function Annunciators({ layout, isDecluttered }: AnnunciatorsProps) {
 
   // With many flags only the titles fit, and the cues give way.
   const itemCount = flags.length + (hasBanner ? 1 : 0);
-  const reasonCount = isCompact ? Number(itemCount <= 2) : itemCount <= 3 ? 2 : 1;
-  const hasCues = !isDecluttered && (isCompact || itemCount <= 2);
+  const reasonCount = (itemCount <= 2 ? 2 : 1) - (isCompact ? 1 : 0);
+  const hasCues = !isDecluttered && (isCompact || itemCount <= 3);
 
   const gap = 4 * scale;
   const column = {

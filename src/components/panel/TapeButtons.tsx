@@ -91,15 +91,15 @@ function SourceButton({ label, settings, rect, scale }: SourceButtonProps) {
     settingsStore.setState(settings);
   };
   const faceStyle = {
-    minHeight: 30 * scale,
-    margin: 4 * scale,
+    minHeight: 32 * scale,
+    margin: 3 * scale,
     borderRadius: 10 * scale,
     backgroundColor: palette.textPrimary,
   };
   return (
     <Touchable onPress={selectSource} style={[buildRectStyle(rect), styles.target]}>
       <View style={[faceStyle, styles.face]}>
-        <InstrumentText fontSize={13 * scale} color="textOnFill" style={styles.label}>
+        <InstrumentText fontSize={12.5 * scale} color="textOnFill" style={styles.label}>
           {label}
         </InstrumentText>
       </View>
