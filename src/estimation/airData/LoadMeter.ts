@@ -12,6 +12,8 @@ export const SLIP_FULL_SCALE_G = 0.2;
 
 /** G load and slip in aircraft axes, at the accelerometer's full rate. */
 export class LoadMeter {
+  /** The rotation that the two axes were computed from; all zeros until then. */
+  private readonly deviceToAircraft: quat = [0, 0, 0, 0];
   private readonly aircraftToDevice: quat = [0, 0, 0, 1];
   private readonly upAxisDevice: vec3 = [0, 0, 0];
   private readonly leftAxisDevice: vec3 = [0, 0, 0];
@@ -22,7 +24,9 @@ export class LoadMeter {
 
   setDeviceToAircraft(deviceToAircraft: ReadonlyQuat | null): void {
     this.hasAxes = deviceToAircraft !== null;
-    if (deviceToAircraft === null) return;
+    if (deviceToAircraft === null || quat.exactEquals(deviceToAircraft, this.deviceToAircraft))
+      return;
+    quat.copy(this.deviceToAircraft, deviceToAircraft);
     quat.conjugate(this.aircraftToDevice, deviceToAircraft);
     vec3.transformQuat(this.upAxisDevice, [0, 0, -1], this.aircraftToDevice);
     vec3.transformQuat(this.leftAxisDevice, [0, -1, 0], this.aircraftToDevice);

@@ -17,6 +17,7 @@ import { StrapdownIntegrator, type InertialStep } from './filter/StrapdownIntegr
 import { DegradationMonitor } from './monitors/DegradationMonitor';
 import { InertialSensorMonitor } from './monitors/InertialSensorMonitor';
 import { PitchZeroMonitor } from './monitors/PitchZeroMonitor';
+import { MountYawEstimator } from './MountYawEstimator';
 import type { AttitudeFrames, AttitudeState, AttitudeTrims, FailedReason } from './types';
 import { createVector, getDownAxis } from './vectors';
 
@@ -31,6 +32,7 @@ export class AttitudeEstimator {
   private readonly integrator = new StrapdownIntegrator(this.solver.filter);
   private readonly degradation = new DegradationMonitor(this.solver, this.sensors);
   private readonly pitchZero = new PitchZeroMonitor();
+  private readonly mountYaw = new MountYawEstimator();
   private readonly output = new AttitudeOutput();
   private alignment = new Alignment();
 
@@ -111,7 +113,7 @@ export class AttitudeEstimator {
     const hasAttitude = !isAligning && failure === null;
 
     this.hasAttitude = hasAttitude;
-    output.updateMapping(solver.mountModel, solver.appliedMountYawRad);
+    output.updateMapping(solver.mountModel, this.mountYaw.yawRad);
     if (hasAttitude) {
       const ageS = nowS - integrator.gyroTimestampS;
       output.updateAngles(solver.filter.deviceToNed, integrator.rateRadPerS, ageS);
@@ -146,23 +148,28 @@ export class AttitudeEstimator {
 
   private processStep(step: InertialStep): void {
     const { alignment, sensors, solver } = this;
-    sensors.update(solver.flightPhase.isInFlight);
-    if (sensors.getFailure(step.endTimestampS) !== null) {
-      solver.restartLeveling();
-      return;
-    }
+    const { flightPhase, motion } = solver;
     const isAligning = !alignment.isComplete();
-    solver.motion.gyroRmsRadPerS = sensors.gyro.getVibrationRms();
-    solver.motion.accelerometerRmsG = sensors.accelerometer.getVibrationRms();
+    sensors.update(flightPhase.isInFlight);
+    if (sensors.getFailure(step.endTimestampS) !== null) solver.restartLeveling();
+    motion.gyroRmsRadPerS = sensors.gyro.getVibrationRms();
+    motion.accelerometerRmsG = sensors.accelerometer.getVibrationRms();
     solver.processStep(step, isAligning);
-    if (isAligning) alignment.addStep(step.durationS, solver.motion, solver.flightPhase.isInFlight);
-    this.degradation.update(step.durationS);
-    this.updateTurnRate(step);
 
-    if (solver.flightPhase.isInFlight && !solver.isLeveling) {
-      const { pitchZeroDeg } = this.output.trims;
-      this.pitchZero.update(step.durationS, solver.filter.mountPitchRad, pitchZeroDeg);
+    if (isAligning) alignment.addStep(step.durationS, motion, flightPhase.isInFlight);
+    this.compareMountWithTrims(step.durationS);
+    this.degradation.update(step.durationS, solver.getHorizonSigmaRad(this.mountYaw.variance));
+    this.updateTurnRate(step);
+  }
+
+  private compareMountWithTrims(durationS: number): void {
+    const { filter, flightPhase, isLeveling } = this.solver;
+    const { pitchZeroDeg, rollOffsetDeg } = this.output.trims;
+    if (flightPhase.isInFlight && !isLeveling) {
+      this.mountYaw.update(filter, rollOffsetDeg);
+      this.pitchZero.update(durationS, filter.mountPitchRad, pitchZeroDeg);
     } else {
+      this.mountYaw.reset();
       this.pitchZero.reset();
     }
   }

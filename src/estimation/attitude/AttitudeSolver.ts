@@ -10,7 +10,6 @@ import { MagneticHeadingAiding } from './aiding/MagneticHeadingAiding';
 import { MeanAirspeedAiding } from './aiding/MeanAirspeedAiding';
 import { ZeroRateAiding } from './aiding/ZeroRateAiding';
 import { DeferredPriors } from './filter/DeferredPriors';
-import { MOUNT_YAW } from './filter/errorState';
 import { FilterInitializer } from './filter/FilterInitializer';
 import { FilterPropagator } from './filter/FilterPropagator';
 import { LevelingAverage } from './filter/LevelingAverage';
@@ -22,12 +21,12 @@ import { FlightPhaseMonitor } from './monitors/FlightPhaseMonitor';
 import { GroundMountMonitor } from './monitors/GroundMountMonitor';
 import { MotionStatistics } from './monitors/MotionStatistics';
 import { MountModel } from './MountModel';
-import { estimateMountYawRad } from './mountYaw';
 import { createVector, getDownAxis } from './vectors';
 
 const LEVELING_DURATION_S = 1.5;
 /** Assumed in flight until GPS or a turn shows the airspeed. */
 const TYPICAL_AIRSPEED_M_PER_S = 50;
+const MIN_TAKE_OFF_SPEED_M_PER_S = 10;
 const MAX_PARKED_SPEED_M_PER_S = 1;
 /** Beyond this, a linear correction is no longer reliable. */
 const MAX_TILT_SIGMA_RAD = 25 * RADIANS_PER_DEGREE;
@@ -72,8 +71,6 @@ export class AttitudeSolver {
   isLeveling = true;
   /** Null without a recent fix. */
   groundSpeedMPerS: number | null = null;
-  /** The mount yaw that the horizon applies. On the ground there is no direction of flight. */
-  appliedMountYawRad = 0;
 
   private isMountKnown = false;
   private hasMountChanged = false;
@@ -92,7 +89,7 @@ export class AttitudeSolver {
     this.altitudeAiding.reset();
     this.magneticAiding.reset();
     this.gravityAiding.reset();
-    this.flightDirectionAiding.innovations.reset();
+    this.flightDirectionAiding.reset();
   }
 
   /** Discards the attitude and the mount. */
@@ -112,19 +109,14 @@ export class AttitudeSolver {
     return this.deviceMotion.isDisplaced || this.hasMountChanged;
   }
 
-  isParked(): boolean {
+  private isParked(): boolean {
     return this.groundSpeedMPerS !== null && this.groundSpeedMPerS < MAX_PARKED_SPEED_M_PER_S;
   }
 
   /** Returns the uncertainty of the aircraft's tilt. The mount yaw adds to it in a bank or climb. */
-  getHorizonSigmaRad(): number {
-    const { filter } = this;
-    if (!this.flightPhase.isInFlight) return filter.getTiltSigmaRad();
+  getHorizonSigmaRad(mountYawVariance: number): number {
     const tiltCosine = this.flightAxes.transformToNed(this.vector, DOWN)[2];
-    const yawVariance =
-      filter.covariance.getVariance(MOUNT_YAW) +
-      (this.appliedMountYawRad - filter.mountYawRad) ** 2;
-    return Math.sqrt(filter.getTiltSigmaRad() ** 2 + yawVariance * (1 - tiltCosine ** 2));
+    return Math.sqrt(this.filter.getTiltSigmaRad() ** 2 + mountYawVariance * (1 - tiltCosine ** 2));
   }
 
   processStep(step: InertialStep, isAligning: boolean): void {
@@ -147,7 +139,6 @@ export class AttitudeSolver {
       // The negation also catches NaN.
       if (!(this.filter.getTiltSigmaRad() < MAX_TILT_SIGMA_RAD)) this.restartLeveling();
     }
-    this.appliedMountYawRad = isInFlight ? estimateMountYawRad(this.filter) : 0;
   }
 
   private continueLeveling(step: InertialStep): void {
@@ -171,23 +162,32 @@ export class AttitudeSolver {
   }
 
   private enterFlight(): void {
-    const { initializer, mountModel, vector } = this;
+    const { filter, initializer, mountModel, vector } = this;
+    const rollSpeedMPerS = this.flightAxes.update().airVelocityMPerS[0];
+    const isTakingOff = rollSpeedMPerS > MIN_TAKE_OFF_SPEED_M_PER_S;
+    // On the take-off roll the specific force leans forward; in a turn the vertical leans sideways.
+    const upDevice = isTakingOff
+      ? vec3.negate(vector, getDownAxis(vector, filter.deviceToNed))
+      : this.motion.slowForceMPerS2;
+    initializer.resetMountAngles(mountModel.getPitchRad(upDevice));
     if (this.gpsAiding.isActive()) {
-      // On the take-off roll the specific force leans forward, but the aircraft is level.
-      const upDevice = vec3.negate(vector, getDownAxis(vector, this.filter.deviceToNed));
-      initializer.resetMountAngles(mountModel.getPitchRad(upDevice));
       initializer.releaseWind();
-    } else {
-      this.gpsAiding.reset();
-      initializer.resetMountAngles(mountModel.getPitchRad(this.motion.slowForceMPerS2));
-      initializer.resetAirVelocity(this.groundSpeedMPerS ?? TYPICAL_AIRSPEED_M_PER_S, 'assumed');
+      return;
     }
+    this.gpsAiding.reset();
+    // Unless it saw an acceleration, gravity aiding was at work in what was already flight.
+    if (!this.gravityAiding.isAccelerating) initializer.increaseUncertainty();
+    const cruiseSpeedMPerS = this.groundSpeedMPerS ?? TYPICAL_AIRSPEED_M_PER_S;
+    initializer.resetAirVelocity(isTakingOff ? rollSpeedMPerS : cruiseSpeedMPerS, 'assumed');
+    initializer.resetMeanAirspeed(cruiseSpeedMPerS);
   }
 
   private leaveFlight(): void {
+    // Without GPS the flight was only assumed, and its aiding may have done harm.
+    if (!this.gpsAiding.isActive()) this.initializer.increaseUncertainty();
     this.gpsAiding.reset();
     this.deviceMotion.reset();
-    this.flightDirectionAiding.innovations.reset();
+    this.flightDirectionAiding.reset();
     this.initializer.resetVelocityToRest();
   }
 
@@ -216,7 +216,7 @@ export class AttitudeSolver {
     else this.gravityAiding.update(step, motion.accelerometerRmsG, this.isParked());
     const isStationary =
       this.groundSpeedMPerS === null ? this.flightPhase.isQuiet() : this.isParked();
-    this.zeroRateAiding.update(step, isStationary);
+    this.zeroRateAiding.update(step, isStationary, this.isParked());
 
     if (isAligning) this.mountModel.detectKind(motion.forceMPerS2);
     else if (this.groundMount.detectChange(step.durationS)) this.handleMountChange();

@@ -1,4 +1,7 @@
-import { quat, vec3, type ReadonlyQuat, type ReadonlyVec3 } from 'gl-matrix';
+import { quat, vec3, type ReadonlyQuat } from 'gl-matrix';
+
+/** Up to 0.01 rad, the series of sine and cosine are accurate to 3e-11. */
+const MAX_SERIES_SQUARED_ANGLE = 1e-4;
 
 const nedToBody = createRotation();
 
@@ -11,17 +14,19 @@ export function createRotation(): quat {
   return Float64Array.of(0, 0, 0, 1);
 }
 
-/** Sets `out` to the rotation by `|rotationRad|` about `rotationRad`. */
-export function setFromRotationVector(out: quat, rotationRad: ReadonlyVec3): quat {
-  const x = rotationRad[0];
-  const y = rotationRad[1];
-  const z = rotationRad[2];
-  const angleRad = Math.sqrt(x * x + y * y + z * z);
-  const scale = angleRad > 0 ? Math.sin(angleRad / 2) / angleRad : 0;
+/** Sets `out` to the rotation about (`x`, `y`, `z`) by that vector's length in radians. */
+export function setFromRotationVector(out: quat, x: number, y: number, z: number): quat {
+  const squaredAngle = x * x + y * y + z * z;
+  let scale = 0.5 - squaredAngle / 48;
+  out[3] = 1 - squaredAngle / 8;
+  if (squaredAngle > MAX_SERIES_SQUARED_ANGLE) {
+    const angleRad = Math.sqrt(squaredAngle);
+    scale = Math.sin(angleRad / 2) / angleRad;
+    out[3] = Math.cos(angleRad / 2);
+  }
   out[0] = x * scale;
   out[1] = y * scale;
   out[2] = z * scale;
-  out[3] = Math.cos(angleRad / 2);
   return out;
 }
 

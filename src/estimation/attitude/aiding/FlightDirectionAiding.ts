@@ -1,5 +1,6 @@
 import { vec3, type ReadonlyVec3 } from 'gl-matrix';
 
+import { RADIANS_PER_DEGREE } from '../../../utils/angles';
 import { STANDARD_GRAVITY_M_PER_S2 } from '../../../utils/units';
 import { computeLowPassGain } from '../../airData/smoothing';
 import { AIR_VELOCITY, MOUNT_PITCH, MOUNT_YAW } from '../filter/errorState';
@@ -11,20 +12,28 @@ import { InnovationMonitor } from '../monitors/InnovationMonitor';
 import type { MotionStatistics } from '../monitors/MotionStatistics';
 import { createVector } from '../vectors';
 
-const INTERVAL_S = 0.45;
+const INTERVAL_S = 0.5;
+/** A roll into a turn shows the mount yaw just when it starts to matter, so it is sampled faster. */
+const ROLLING_INTERVAL_S = 0.15;
+const MIN_ROLL_RATE_RAD_PER_S = 8 * RADIANS_PER_DEGREE;
+const GATE_SIGMAS = 6;
+
+/** Measurement noise in steady flight, and what lateral load, normal load and turbulence add. */
 const LATERAL_SIGMA_M_PER_S = 2;
-const VERTICAL_SIGMA_M_PER_S = 2;
-/** Sideslip grows with lateral load, and angle of attack with normal load. */
-const LATERAL_SIGMA_M_PER_S_PER_G = 40;
+const VERTICAL_SIGMA_M_PER_S = 1.5;
+const LATERAL_SIGMA_M_PER_S_PER_G = 30;
 const VERTICAL_SIGMA_M_PER_S_PER_G = 8;
 const GUST_SIGMA_M_PER_S_PER_G = 30;
-const SIDESLIP_RAD_PER_G = 0.6;
-const ANGLE_OF_ATTACK_RAD_PER_G = 0.0;
-const MIN_AIRSPEED_M_PER_S = 15;
+
+/** Typical of a light aircraft in cruise. */
+const SIDESLIP_RAD_PER_G = 0.5;
+/** A lateral load that lasts this long comes from a rolled mount, not from a sideslip. */
+const MEAN_LATERAL_LOAD_TIME_CONSTANT_S = 120;
+
+/** Mount pitch noise in rad/√s per relative rate of change of the airspeed, in 1/s. */
+const SPEED_CHANGE_NOISE_RAD_SQRT_S = 1;
 const SPEED_RATE_TIME_CONSTANT_S = 3;
-const SPEED_CHANGE_NOISE_RAD_SQRT_S = 1.5;
-const DEADBAND = 0.7;
-const GATE_SIGMAS = 6;
+const MIN_AIRSPEED_M_PER_S = 15;
 
 /**
  * An aircraft flies where its nose points: its air velocity has no lateral and no vertical
@@ -34,11 +43,11 @@ export class FlightDirectionAiding {
   readonly innovations = new InnovationMonitor();
 
   private elapsedS = 0;
-  /** Relative rate of change of the airspeed. */
+  private totalDurationS = 0;
+  private meanLateralLoadG = 0;
   private speedRatePerS = 0;
   private readonly jacobian = new SparseRow();
-  private readonly axisNed = createVector();
-  private readonly forceFlightMPerS2 = createVector();
+  private readonly vector = createVector();
 
   constructor(
     private readonly filter: NavigationFilter,
@@ -46,69 +55,74 @@ export class FlightDirectionAiding {
     private readonly motion: MotionStatistics,
   ) {}
 
+  reset(): void {
+    this.innovations.reset();
+    this.totalDurationS = 0;
+  }
+
   update(step: InertialStep): void {
+    const { flightAxes, motion, vector } = this;
     this.addAngleOfAttackNoise(step);
     this.elapsedS += step.durationS;
-    if (this.elapsedS < INTERVAL_S) return;
-    const { flightAxes, motion } = this;
-    const force = flightAxes.transformFromDevice(this.forceFlightMPerS2, motion.forceMPerS2);
+    const rollRateRadPerS = flightAxes.transformFromDevice(vector, motion.rateRadPerS)[0];
+    const isRolling = Math.abs(rollRateRadPerS) > MIN_ROLL_RATE_RAD_PER_S;
+    if (this.elapsedS < (isRolling ? ROLLING_INTERVAL_S : INTERVAL_S)) return;
+
+    const force = flightAxes.transformFromDevice(vector, motion.forceMPerS2);
+    const sideslipLoadG = this.removeMeanLateralLoad(force[1] / STANDARD_GRAVITY_M_PER_S2);
+    const excessLoadG = -force[2] / STANDARD_GRAVITY_M_PER_S2 - 1;
     const gustSigmaMPerS = GUST_SIGMA_M_PER_S_PER_G * motion.getTurbulenceG();
     const innovationSigmas = Math.max(
-      this.fuseSideslip(force[1] / STANDARD_GRAVITY_M_PER_S2, gustSigmaMPerS),
-      this.fuseAngleOfAttack(-force[2] / STANDARD_GRAVITY_M_PER_S2 - 1, gustSigmaMPerS),
+      this.fuseSideslip(sideslipLoadG, gustSigmaMPerS),
+      this.fuseAngleOfAttack(excessLoadG, gustSigmaMPerS),
     );
     this.innovations.addInnovation(innovationSigmas, this.elapsedS);
     this.elapsedS = 0;
+  }
+
+  private removeMeanLateralLoad(lateralLoadG: number): number {
+    const timeConstantS = Math.min(this.totalDurationS, MEAN_LATERAL_LOAD_TIME_CONSTANT_S);
+    this.meanLateralLoadG +=
+      computeLowPassGain(this.elapsedS, timeConstantS) * (lateralLoadG - this.meanLateralLoadG);
+    this.totalDurationS += this.elapsedS;
+    return lateralLoadG - this.meanLateralLoadG;
   }
 
   /** The mount pitch includes the angle of attack, which follows the airspeed. */
   private addAngleOfAttackNoise({ durationS, forceNedMPerS2 }: InertialStep): void {
     const { filter } = this;
     const velocity = filter.airVelocityNedMPerS;
-    const squaredSpeed = Math.max(vec3.squaredLength(velocity), MIN_AIRSPEED_M_PER_S ** 2);
-    const speedRatePerS =
-      (vec3.dot(forceNedMPerS2, velocity) + STANDARD_GRAVITY_M_PER_S2 * velocity[2]) / squaredSpeed;
+    const speedMPerS = Math.max(vec3.length(velocity), MIN_AIRSPEED_M_PER_S);
+    const accelerationMPerS2 =
+      (vec3.dot(forceNedMPerS2, velocity) + STANDARD_GRAVITY_M_PER_S2 * velocity[2]) / speedMPerS;
     this.speedRatePerS +=
       computeLowPassGain(durationS, SPEED_RATE_TIME_CONSTANT_S) *
-      (speedRatePerS - this.speedRatePerS);
-    const tiltRatePerS =
-      (DEADBAND * STANDARD_GRAVITY_M_PER_S2 * filter.getTiltSigmaRad()) / Math.sqrt(squaredSpeed);
+      (accelerationMPerS2 / speedMPerS - this.speedRatePerS);
+    // A pitch error also looks like a change of speed; that part does not count.
+    const pitchSigmaRad = Math.SQRT1_2 * filter.getTiltSigmaRad();
+    const uncertainRatePerS = (STANDARD_GRAVITY_M_PER_S2 * pitchSigmaRad) / speedMPerS;
     const noiseRad =
-      SPEED_CHANGE_NOISE_RAD_SQRT_S * Math.max(Math.abs(this.speedRatePerS) - tiltRatePerS, 0);
+      SPEED_CHANGE_NOISE_RAD_SQRT_S * Math.max(Math.abs(this.speedRatePerS) - uncertainRatePerS, 0);
     filter.covariance.addVariance(MOUNT_PITCH, 1, noiseRad ** 2 * durationS);
   }
 
-  private fuseSideslip(lateralLoadG: number, gustSigmaMPerS: number): number {
+  private fuseSideslip(sideslipLoadG: number, gustSigmaMPerS: number): number {
     const velocity = this.flightAxes.update().airVelocityMPerS;
     const jacobian = this.getVelocityJacobian(RIGHT).addTerm(MOUNT_YAW, velocity[0]);
-    const expectedMPerS = -SIDESLIP_RAD_PER_G * lateralLoadG * velocity[0];
-    const sigmaMPerS = Math.hypot(
-      LATERAL_SIGMA_M_PER_S,
-      LATERAL_SIGMA_M_PER_S_PER_G * lateralLoadG,
-      gustSigmaMPerS,
-    );
-    return this.filter.fuseMeasurement(
-      jacobian,
-      expectedMPerS - velocity[1],
-      sigmaMPerS,
-      GATE_SIGMAS,
-    );
+    const innovationMPerS = -SIDESLIP_RAD_PER_G * sideslipLoadG * velocity[0] - velocity[1];
+    const loadSigmaMPerS = LATERAL_SIGMA_M_PER_S_PER_G * sideslipLoadG;
+    const sigmaMPerS = Math.hypot(LATERAL_SIGMA_M_PER_S, loadSigmaMPerS, gustSigmaMPerS);
+    return this.filter.fuseMeasurement(jacobian, innovationMPerS, sigmaMPerS, GATE_SIGMAS);
   }
 
   private fuseAngleOfAttack(excessLoadG: number, gustSigmaMPerS: number): number {
     const { filter } = this;
     const velocity = this.flightAxes.update().airVelocityMPerS;
-    const jacobian = this.getVelocityJacobian(DOWN).addTerm(
-      MOUNT_PITCH,
-      -velocity[0] * Math.cos(filter.mountYawRad),
-    );
-    const expectedMPerS = ANGLE_OF_ATTACK_RAD_PER_G * excessLoadG * velocity[0];
-    const sigmaMPerS = Math.hypot(
-      VERTICAL_SIGMA_M_PER_S,
-      VERTICAL_SIGMA_M_PER_S_PER_G * excessLoadG,
-      gustSigmaMPerS,
-    );
-    return filter.fuseMeasurement(jacobian, expectedMPerS - velocity[2], sigmaMPerS, GATE_SIGMAS);
+    const pitchGainMPerS = -velocity[0] * Math.cos(filter.mountYawRad);
+    const jacobian = this.getVelocityJacobian(DOWN).addTerm(MOUNT_PITCH, pitchGainMPerS);
+    const loadSigmaMPerS = VERTICAL_SIGMA_M_PER_S_PER_G * excessLoadG;
+    const sigmaMPerS = Math.hypot(VERTICAL_SIGMA_M_PER_S, loadSigmaMPerS, gustSigmaMPerS);
+    return filter.fuseMeasurement(jacobian, -velocity[2], sigmaMPerS, GATE_SIGMAS);
   }
 
   /**
@@ -117,7 +131,7 @@ export class FlightDirectionAiding {
    */
   private getVelocityJacobian(axisFlight: ReadonlyVec3): SparseRow {
     const velocity = this.filter.airVelocityNedMPerS;
-    const axis = this.flightAxes.transformToNed(this.axisNed, axisFlight);
+    const axis = this.flightAxes.transformToNed(this.vector, axisFlight);
     const squaredSpeed = Math.max(vec3.squaredLength(velocity), MIN_AIRSPEED_M_PER_S ** 2);
     vec3.scaleAndAdd(axis, axis, velocity, -vec3.dot(axis, velocity) / squaredSpeed);
     return this.jacobian.clear().addVector(AIR_VELOCITY, axis);

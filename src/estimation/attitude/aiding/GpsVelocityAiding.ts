@@ -2,12 +2,13 @@ import { vec3 } from 'gl-matrix';
 
 import { clampNumber } from '../../../utils/numbers';
 import { STANDARD_GRAVITY_M_PER_S2 } from '../../../utils/units';
-import { ATTITUDE, GPS_LATENCY, GROUND_VELOCITY, HEADING } from '../filter/errorState';
+import { ATTITUDE, GPS_LATENCY, GROUND_VELOCITY, GYRO_BIAS, HEADING } from '../filter/errorState';
 import type { FilterInitializer } from '../filter/FilterInitializer';
 import type { NavigationFilter } from '../filter/NavigationFilter';
 import { SparseRow } from '../filter/SparseRow';
 import type { InertialStep } from '../filter/StrapdownIntegrator';
 import { GpsConsistencyMonitor } from '../monitors/GpsConsistencyMonitor';
+import { InnovationMonitor } from '../monitors/InnovationMonitor';
 import { createVector } from '../vectors';
 import type { GpsVelocityFeed } from './GpsVelocityFeed';
 
@@ -20,11 +21,15 @@ const ACCELERATION_WINDOW_S = 0.5;
 /** Below this speed on the ground, the track says little about the heading. */
 const MIN_GROUND_SPEED_M_PER_S = 4;
 const MAX_HEADING_SIGMA_RAD = 0.4;
+/** Added to the gyro bias per fix while the innovations are raised: the bias may have changed. */
+const BIAS_ADAPTATION_RAD_PER_S = 0.002;
+const FIX_INTERVAL_S = 1;
 const AIDING_TIMEOUT_S = 3.5;
 
 /** Compares the GPS velocity with the filter's velocity one latency ago. */
 export class GpsVelocityAiding {
   readonly consistency = new GpsConsistencyMonitor();
+  readonly innovations = new InnovationMonitor();
 
   private isHeadingAligned = false;
   private fusionAgeS = Infinity;
@@ -52,6 +57,7 @@ export class GpsVelocityAiding {
   update(step: InertialStep, isInFlight: boolean): void {
     const { consistency, feed } = this;
     this.fusionAgeS += step.durationS;
+    if (!this.isActive()) this.innovations.reset();
     if (!feed.takePendingFix(step.endTimestampS)) return;
     if (!isInFlight && vec3.length(feed.velocityNedMPerS) < MIN_GROUND_SPEED_M_PER_S) {
       this.reset();
@@ -62,9 +68,14 @@ export class GpsVelocityAiding {
       this.alignToFix(waitS, isInFlight);
       return;
     }
-    const isWithinGate = this.getInnovationSigmas(waitS) <= GATE_SIGMAS;
+    const innovationSigmas = this.getInnovationSigmas(waitS);
+    this.innovations.addInnovation(innovationSigmas, FIX_INTERVAL_S);
+    const isWithinGate = innovationSigmas <= GATE_SIGMAS;
     const verdict = consistency.judgeFix(isWithinGate, this.innovationMPerS, feed.timestampS);
     if (verdict === 'fuse') {
+      if (this.innovations.isRaised()) {
+        this.filter.covariance.addVariance(GYRO_BIAS, 3, BIAS_ADAPTATION_RAD_PER_S ** 2);
+      }
       this.fuseFix(waitS);
     } else if (verdict === 'realign') {
       // The inertial solution may have been the one at fault.

@@ -9,10 +9,12 @@ import type { InertialStep } from '../filter/StrapdownIntegrator';
 import { ConditionTimer } from '../monitors/ConditionTimer';
 import { createVector, getNedAxis } from '../vectors';
 
-const INTERVAL_S = 0.45;
+const INTERVAL_S = 0.5;
 const SIGMA_M_PER_S2 = 0.02 * STANDARD_GRAVITY_M_PER_S2;
 /** The share of the vibration RMS that remains in the mean over one interval. */
 const RESIDUAL_VIBRATION_SHARE = 0.1;
+/** A running engine means that gentle accelerations, which pass the gate, are likely too. */
+const TAXI_VIBRATION_SHARE = 0.5;
 /** Beyond this difference from 1 g, the measurement is weighted down. */
 const FULL_WEIGHT_LOAD_ERROR_G = 0.1;
 const GATE_SIGMAS = 3;
@@ -22,6 +24,9 @@ const PARKED_TILT_ERROR_DURATION_S = 4;
 
 /** On the ground the mean specific force points straight up. */
 export class GravityAiding {
+  /** The latest measurement was rejected. */
+  isAccelerating = false;
+
   private durationS = 0;
   private readonly forceSumNedMPerS = createVector();
   private readonly forceNedMPerS2 = createVector();
@@ -55,16 +60,20 @@ export class GravityAiding {
     const loadErrorG = Math.abs(vec3.length(force) / STANDARD_GRAVITY_M_PER_S2 - 1);
     const sigmaMPerS2 =
       SIGMA_M_PER_S2 + RESIDUAL_VIBRATION_SHARE * vibrationG * STANDARD_GRAVITY_M_PER_S2;
-    const isAccelerating = !this.isWithinGate(sigmaMPerS2);
-    if (!isAccelerating) {
-      this.fuseForce(sigmaMPerS2 * Math.max(1, (loadErrorG / FULL_WEIGHT_LOAD_ERROR_G) ** 4));
+    this.isAccelerating = !this.isWithinGate(sigmaMPerS2);
+    if (!this.isAccelerating) {
+      const taxiSigmaMPerS2 = isParked
+        ? 0
+        : TAXI_VIBRATION_SHARE * vibrationG * STANDARD_GRAVITY_M_PER_S2;
+      const loadFactor = Math.max(1, (loadErrorG / FULL_WEIGHT_LOAD_ERROR_G) ** 4);
+      this.fuseForce((sigmaMPerS2 + taxiSigmaMPerS2) * loadFactor);
       this.initializer.resetVelocityToRest();
     }
 
     // An acceleration adds to gravity and raises the load; a tilt error leaves the load at 1 g.
     const verticalErrorG = Math.abs(force[2] / STANDARD_GRAVITY_M_PER_S2 + 1);
     const isSteadyOffset =
-      isAccelerating &&
+      this.isAccelerating &&
       vec3.distance(force, this.previousForceNedMPerS2) < GATE_SIGMAS * sigmaMPerS2;
     const isTiltError = isSteadyOffset && loadErrorG < verticalErrorG / 2;
     const tiltErrorS = this.tiltErrorTimer.update(isTiltError, durationS);

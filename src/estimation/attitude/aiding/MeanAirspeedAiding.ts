@@ -6,7 +6,7 @@ import { FORWARD, type FlightAxes } from '../FlightAxes';
 import { createVector } from '../vectors';
 
 const INTERVAL_S = 0.95;
-const SIGMA_M_PER_S = 10;
+const SIGMA_M_PER_S = 15;
 
 /** Without GPS, the forward airspeed stays near its recent mean. This bounds the pitch error. */
 export class MeanAirspeedAiding {

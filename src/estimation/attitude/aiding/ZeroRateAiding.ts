@@ -13,15 +13,16 @@ const SIGMA_RAD_PER_S = 0.1 * RADIANS_PER_DEGREE;
 const MAX_RATE_DEVIATION_RAD_PER_S = 0.3 * RADIANS_PER_DEGREE;
 /** The force turns by this between its fast and slow average when tilting at about 0.3°/s. */
 const MAX_FORCE_CHANGE_M_PER_S2 = 0.06;
-const MAX_BIAS_RAD_PER_S = 5 * RADIANS_PER_DEGREE;
+const MAX_BIAS_RAD_PER_S = 6 * RADIANS_PER_DEGREE;
 const GATE_SIGMAS = 3;
-/** After this many rejections the bias has changed, as when the system recalibrates the gyro. */
+/** After this many rejections the bias is beyond its prior, or the system has recalibrated it. */
 const MAX_REJECTION_COUNT = 2;
 
 /** A device at rest does not rotate, so its mean rate is the gyro bias. */
 export class ZeroRateAiding {
   private durationS = 0;
   private rejectionCount = 0;
+  private hasLearnedBias = false;
   private readonly rotationRad = createVector();
   private readonly jacobian = new SparseRow();
 
@@ -31,12 +32,24 @@ export class ZeroRateAiding {
   ) {}
 
   /** `isStationary` tells that the device is not travelling; it may still be turned by hand. */
-  update(step: InertialStep, isStationary: boolean): void {
+  update(step: InertialStep, isStationary: boolean, isConfirmedByGps: boolean): void {
     if (isStationary && this.isSteady()) {
       vec3.scaleAndAdd(this.rotationRad, this.rotationRad, step.rateDeviceRadPerS, step.durationS);
       this.durationS += step.durationS;
       if (this.durationS < INTERVAL_S) return;
-      this.fuseMeanRate(vec3.scale(this.rotationRad, this.rotationRad, 1 / this.durationS));
+      const rateRadPerS = vec3.scale(this.rotationRad, this.rotationRad, 1 / this.durationS);
+      // Without GPS, a later change of rate may be a gentle turn in smooth flight.
+      if (
+        this.rejectionCount >= MAX_REJECTION_COUNT &&
+        (isConfirmedByGps || !this.hasLearnedBias)
+      ) {
+        this.filter.covariance.resetStates(
+          GYRO_BIAS,
+          3,
+          vec3.length(rateRadPerS) + SIGMA_RAD_PER_S,
+        );
+      }
+      this.fuseMeanRate(rateRadPerS);
     } else {
       this.rejectionCount = 0;
     }
@@ -55,9 +68,6 @@ export class ZeroRateAiding {
 
   private fuseMeanRate(rateRadPerS: vec3): void {
     const { filter, jacobian } = this;
-    if (this.rejectionCount >= MAX_REJECTION_COUNT) {
-      filter.covariance.resetStates(GYRO_BIAS, 3, vec3.length(rateRadPerS) + SIGMA_RAD_PER_S);
-    }
     let isRejected = false;
     for (let axis = 0; axis < 3; axis++) {
       jacobian.clear().addTerm(GYRO_BIAS + axis, 1);
@@ -70,5 +80,6 @@ export class ZeroRateAiding {
       isRejected ||= sigmas > GATE_SIGMAS;
     }
     this.rejectionCount = isRejected ? this.rejectionCount + 1 : 0;
+    this.hasLearnedBias ||= !isRejected;
   }
 }

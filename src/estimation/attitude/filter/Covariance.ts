@@ -72,11 +72,17 @@ export class Covariance {
     const { indices, values, termCount } = row;
     const { projection, rows } = this;
     projection.fill(0);
-    for (let term = 0; term < termCount; term++) {
-      const source = rows[indices[term]];
-      const value = values[term];
+    // Three terms a pass, because without a JIT each pass costs more than its arithmetic.
+    for (let term = 0; term < termCount; term += 3) {
+      const firstRow = rows[indices[term]];
+      const secondRow = rows[indices[term + 1]];
+      const thirdRow = rows[indices[term + 2]];
+      const first = values[term];
+      const second = term + 1 < termCount ? values[term + 1] : 0;
+      const third = term + 2 < termCount ? values[term + 2] : 0;
       for (let column = 0; column < STATE_COUNT; column++) {
-        projection[column] += value * source[column];
+        projection[column] +=
+          first * firstRow[column] + second * secondRow[column] + third * thirdRow[column];
       }
     }
     let variance = 0;

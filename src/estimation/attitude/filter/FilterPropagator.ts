@@ -28,7 +28,7 @@ const ALTITUDE_NOISE_M = 0.2;
 const GPS_LATENCY_NOISE_S = 0.001;
 const MOUNT_YAW_NOISE_RAD = 1e-4;
 const MOUNT_PITCH_NOISE_RAD = 0.002;
-const MEAN_AIRSPEED_NOISE_M_PER_S = 0.3;
+const MEAN_AIRSPEED_NOISE_M_PER_S = 0.5;
 const RANDOM_WALKS = [
   { firstIndex: GYRO_BIAS, stateCount: 3, noise: GYRO_BIAS_NOISE_RAD_PER_S },
   { firstIndex: ACCELEROMETER_BIAS, stateCount: 3, noise: ACCELEROMETER_BIAS_NOISE_M_PER_S2 },

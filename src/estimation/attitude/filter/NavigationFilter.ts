@@ -18,8 +18,9 @@ import {
 import { SparseRow } from './SparseRow';
 import { VelocityHistory } from './VelocityHistory';
 
-/** A smaller heading correction leaves the covariance unrotated, which saves time. */
+/** Below these, adjusting the covariance to a correction changes too little to be worth its time. */
 const MIN_COVARIANCE_ROTATION_RAD = 0.005;
+const MIN_RELINEARIZED_YAW_SIGMA_RAD = 0.02;
 
 /** The nominal state and the error covariance of an error-state Kalman filter. */
 export class NavigationFilter {
@@ -43,7 +44,6 @@ export class NavigationFilter {
   readonly velocityHistory = new VelocityHistory();
 
   private readonly noiseDirection = new SparseRow();
-  private readonly correctionRad = createVector();
   private readonly correction = createRotation();
 
   /**
@@ -74,8 +74,8 @@ export class NavigationFilter {
 
   /** Rotates the attitude and everything that was integrated with it by a vector in NED. */
   rotateSolution(northRad: number, eastRad: number, downRad: number): void {
-    const { correction, correctionRad, covariance, deviceToNed } = this;
-    setFromRotationVector(correction, vec3.set(correctionRad, northRad, eastRad, downRad));
+    const { correction, covariance, deviceToNed } = this;
+    setFromRotationVector(correction, northRad, eastRad, downRad);
     quat.normalize(deviceToNed, quat.multiply(deviceToNed, correction, deviceToNed));
     vec3.transformQuat(this.airVelocityNedMPerS, this.airVelocityNedMPerS, correction);
     if (Math.abs(downRad) < MIN_COVARIANCE_ROTATION_RAD) return;
@@ -144,6 +144,7 @@ export class NavigationFilter {
    */
   private relinearizeMountYaw(northChangeMPerS: number, eastChangeMPerS: number): void {
     const { covariance, noiseDirection: terms } = this;
+    if (covariance.getVariance(MOUNT_YAW) < MIN_RELINEARIZED_YAW_SIGMA_RAD ** 2) return;
     covariance.applyTransition(AIR_VELOCITY, terms.clear().addTerm(MOUNT_YAW, eastChangeMPerS));
     covariance.applyTransition(
       AIR_VELOCITY + 1,

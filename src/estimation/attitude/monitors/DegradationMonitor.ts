@@ -1,3 +1,5 @@
+import { vec3 } from 'gl-matrix';
+
 import { RADIANS_PER_DEGREE } from '../../../utils/angles';
 import type { AttitudeSolver } from '../AttitudeSolver';
 import type { DegradedReason } from '../types';
@@ -7,6 +9,9 @@ import type { InertialSensorMonitor } from './InertialSensorMonitor';
 const MAX_CONVERGED_SIGMA_RAD = 2.4 * RADIANS_PER_DEGREE;
 /** Once converged, the filter stays so up to this. */
 const MIN_DIVERGED_SIGMA_RAD = 3 * RADIANS_PER_DEGREE;
+const MIN_UNAIDED_AIRSPEED_M_PER_S = 13;
+const MAX_SWAY_G = 0.12;
+const MAX_SWAY_RATE_DEVIATION_RAD_PER_S = 5 * RADIANS_PER_DEGREE;
 /** A reason is shown for this long after its cause has ended, so that the flag cannot flicker. */
 const HOLD_DURATION_S = 2;
 
@@ -30,28 +35,50 @@ export class DegradationMonitor {
     this.holdRemainingS = HOLD_DURATION_S;
   }
 
-  update(durationS: number): void {
+  update(durationS: number, horizonSigmaRad: number): void {
     const { solver } = this;
     const limitRad = this.hasConverged ? MIN_DIVERGED_SIGMA_RAD : MAX_CONVERGED_SIGMA_RAD;
     this.hasConverged =
       !solver.isLeveling &&
-      solver.getHorizonSigmaRad() < limitRad &&
-      !solver.flightDirectionAiding.innovations.isHigh();
+      !this.isTooSlowToFlyUnaided() &&
+      horizonSigmaRad < limitRad &&
+      !solver.flightDirectionAiding.innovations.isHigh() &&
+      !solver.gpsAiding.innovations.isHigh();
     if (this.hasConverged) this.wasSaturated = false;
 
     const cause = this.findCause();
     this.holdRemainingS -= durationS;
-    if (cause === this.reason || this.reason === null || this.holdRemainingS <= 0) {
+    const isHeld = this.reason !== null && this.holdRemainingS > 0 && !solver.isLeveling;
+    if (cause === this.reason || !isHeld) {
       this.reason = cause;
       this.holdRemainingS = HOLD_DURATION_S;
     }
+  }
+
+  /** The flight direction, which is then the only aid, holds only at flying speed. */
+  private isTooSlowToFlyUnaided(): boolean {
+    const { filter, flightPhase, groundSpeedMPerS } = this.solver;
+    return (
+      flightPhase.isInFlight &&
+      groundSpeedMPerS === null &&
+      vec3.length(filter.airVelocityNedMPerS) < MIN_UNAIDED_AIRSPEED_M_PER_S
+    );
+  }
+
+  /** Vibration near the sample rate appears as a slow swaying force that no rotation goes with. */
+  private hasAliasedVibration(): boolean {
+    const { motion } = this.solver;
+    return (
+      motion.getSwayG() > MAX_SWAY_G &&
+      motion.getRateDeviationRadPerS() < MAX_SWAY_RATE_DEVIATION_RAD_PER_S
+    );
   }
 
   private findCause(): DegradedReason | null {
     const { sensors, solver } = this;
     if (this.wasSaturated) return 'gyroSaturated';
     if (sensors.hasLowRate()) return 'lowSampleRate';
-    if (sensors.hasExcessiveVibration()) return 'highVibration';
+    if (sensors.hasExcessiveVibration() || this.hasAliasedVibration()) return 'highVibration';
     if (solver.deviceMotion.isAbrupt) return 'abruptMotion';
     if (solver.gpsAiding.consistency.isInconsistent) return 'gpsInconsistent';
     if (this.hasConverged) return null;

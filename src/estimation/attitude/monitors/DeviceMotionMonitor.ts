@@ -16,7 +16,7 @@ const MAX_PATH_SLOPE = 0.35;
 /** Moving the device leaves the load as it was; a maneuver changes it. */
 const MAX_LOAD_ERROR_G = 0.35;
 
-const FLOW_RATE_TIME_CONSTANT_S = 0.15;
+const FLOW_RATE_TIME_CONSTANT_S = 0.1;
 const MIN_ABRUPT_FLOW_RATE_RAD_PER_S = 12 * RADIANS_PER_DEGREE;
 /** In turbulence the limit rises to this multiple of the RMS flow rate. */
 const ABRUPT_FLOW_RATE_RMS_FACTOR = 4;
@@ -27,6 +27,7 @@ const ABRUPT_LATERAL_LOAD_TURBULENCE_FACTOR = 2;
 
 const MAX_FLOW_ANGLE_RAD = 25 * RADIANS_PER_DEGREE;
 const MAX_LATERAL_LOAD_G = 0.5;
+const MIN_ROLL_RATE_RAD_PER_S = 20 * RADIANS_PER_DEGREE;
 const MIN_DISPLACED_DURATION_S = 0.3;
 const MIN_RESTORED_DURATION_S = 1;
 
@@ -129,6 +130,8 @@ export class DeviceMotionMonitor {
     const flowAngleRad = Math.atan2(Math.hypot(velocity[1], velocity[2]), velocity[0]);
     const force = this.flightAxes.transformFromDevice(this.vector, this.motion.forceMPerS2);
     const lateralLoadG = Math.abs(force[1]) / STANDARD_GRAVITY_M_PER_S2;
-    return flowAngleRad > MAX_FLOW_ANGLE_RAD || lateralLoadG > MAX_LATERAL_LOAD_G;
+    // A slow roll passes through knife-edge flight, but does not stop there.
+    const isRolling = vec3.length(this.motion.rateRadPerS) > MIN_ROLL_RATE_RAD_PER_S;
+    return flowAngleRad > MAX_FLOW_ANGLE_RAD || (lateralLoadG > MAX_LATERAL_LOAD_G && !isRolling);
   }
 }

@@ -19,9 +19,19 @@ const MAX_QUIET_VIBRATION_G = 0.025;
 const MAX_QUIET_LOAD_DEVIATION_G = 0.015;
 const MAX_QUIET_LOAD_ERROR_G = 0.06;
 const MIN_QUIET_DURATION_S = 1;
-const MIN_TURN_RATE_RAD_PER_S = 0.4 * RADIANS_PER_DEGREE;
+/** A take-off roll and a climb may be as quiet as a table. */
+const MIN_QUIET_DURATION_AFTER_FLIGHT_S = 120;
+/** No aircraft is this still, so a larger rate may be put down to gyro bias. */
+const MAX_STILL_VIBRATION_G = 0.006;
+const MAX_STILL_LOAD_G = 1.015;
+const STILL_GYRO_BIAS_SIGMAS = 8;
+const MIN_TURN_RATE_RAD_PER_S = 0.25 * RADIANS_PER_DEGREE;
 const GYRO_BIAS_SIGMAS = 3;
-const MIN_TURN_DURATION_S = 10;
+/** A faster turn in flight needs a bank, which gravity aiding sees as an acceleration. */
+const MAX_SHALLOW_TURN_RATE_RAD_PER_S = 2 * RADIANS_PER_DEGREE;
+const MIN_SHALLOW_TURN_DURATION_S = 5;
+/** A hand trembles more than this. */
+const MAX_SHALLOW_TURN_DEVIATION_RAD_PER_S = 0.3 * RADIANS_PER_DEGREE;
 
 /** At any flying speed, this pitch or yaw rate changes the load by more than the limit below. */
 const MIN_UNLOADED_RATE_RAD_PER_S = 10 * RADIANS_PER_DEGREE;
@@ -33,9 +43,11 @@ const MIN_TAXI_TURN_DURATION_S = 5;
 /** Decides between flight and ground. In doubt it chooses flight: gravity aiding levels a turn. */
 export class FlightPhaseMonitor {
   isInFlight = true;
-  /** GPS has shown flight, and only GPS can end it. */
-  isConfirmedByGps = false;
 
+  /** GPS has shown flight, and only GPS can end it. */
+  private isConfirmedByGps = false;
+  /** Without GPS, the inertial sensors have shown flight; it is not merely assumed. */
+  private hasSeenFlight = false;
   private groundEvidenceAgeS = Infinity;
   private readonly landedTimer = new ConditionTimer();
   private readonly quietTimer = new ConditionTimer();
@@ -68,16 +80,21 @@ export class FlightPhaseMonitor {
   }
 
   /** The rate about the vertical is more than the remaining gyro bias can explain. */
-  isTurning(): boolean {
-    const force = this.motion.slowForceMPerS2;
+  private isTurning(): boolean {
+    const { motion } = this;
+    const force = motion.slowForceMPerS2;
     let weightedVariance = 0;
     for (let axis = 0; axis < 3; axis++) {
       weightedVariance += force[axis] ** 2 * this.filter.covariance.getVariance(GYRO_BIAS + axis);
     }
     const biasSigmaRadPerS = Math.sqrt(weightedVariance / (vec3.squaredLength(force) || 1));
+    const isStill =
+      motion.accelerometerRmsG < MAX_STILL_VIBRATION_G && motion.slowLoadG < MAX_STILL_LOAD_G;
+    const maxBiasRadPerS = (isStill ? STILL_GYRO_BIAS_SIGMAS : GYRO_BIAS_SIGMAS) * biasSigmaRadPerS;
+    const tremorRadPerS = motion.getRateDeviationRadPerS() / 2;
     return (
-      Math.abs(this.motion.slowVerticalRateRadPerS) >
-      MIN_TURN_RATE_RAD_PER_S + GYRO_BIAS_SIGMAS * biasSigmaRadPerS
+      Math.abs(motion.slowVerticalRateRadPerS) >
+      MIN_TURN_RATE_RAD_PER_S + maxBiasRadPerS + tremorRadPerS
     );
   }
 
@@ -93,19 +110,33 @@ export class FlightPhaseMonitor {
   }
 
   private updateFromInertialSensors(durationS: number): void {
-    const isQuiet = this.quietTimer.update(this.isQuiet(), durationS) >= MIN_QUIET_DURATION_S;
+    const quietS = this.quietTimer.update(this.isQuiet(), durationS);
+    const minQuietS = this.hasSeenFlight ? MIN_QUIET_DURATION_AFTER_FLIGHT_S : MIN_QUIET_DURATION_S;
     const hasUnloadedRotation = this.detectUnloadedRotation(durationS);
-    const isInSustainedTurn =
-      this.turnTimer.update(this.isTurning() && !hasUnloadedRotation, durationS) >=
-      MIN_TURN_DURATION_S;
+    if (this.detectFlight(durationS)) {
+      this.hasSeenFlight = true;
+      this.groundEvidenceAgeS = Infinity;
+      this.quietTimer.reset();
+    } else if (quietS >= minQuietS || hasUnloadedRotation) {
+      this.hasSeenFlight = false;
+      this.groundEvidenceAgeS = 0;
+    } else {
+      this.groundEvidenceAgeS += durationS;
+    }
+  }
+
+  /** Detects that a device that seemed to be on the ground is accelerating or turning in flight. */
+  private detectFlight(durationS: number): boolean {
+    const isInShallowTurn =
+      !this.isInFlight &&
+      Math.abs(this.motion.slowVerticalRateRadPerS) < MAX_SHALLOW_TURN_RATE_RAD_PER_S &&
+      this.motion.getRateDeviationRadPerS() < MAX_SHALLOW_TURN_DEVIATION_RAD_PER_S &&
+      this.isTurning();
+    if (this.turnTimer.update(isInShallowTurn, durationS) >= MIN_SHALLOW_TURN_DURATION_S)
+      return true;
     // On the ground the velocity is integrated only while gravity aiding sees an acceleration.
     const velocity = this.filter.airVelocityNedMPerS;
-    const hasAccelerated =
-      !this.isInFlight && Math.hypot(velocity[0], velocity[1]) > MIN_FLIGHT_SPEED_M_PER_S;
-
-    if (hasAccelerated || isInSustainedTurn) this.groundEvidenceAgeS = Infinity;
-    else if (isQuiet || hasUnloadedRotation) this.groundEvidenceAgeS = 0;
-    else this.groundEvidenceAgeS += durationS;
+    return !this.isInFlight && Math.hypot(velocity[0], velocity[1]) > MIN_FLIGHT_SPEED_M_PER_S;
   }
 
   private detectUnloadedRotation(durationS: number): boolean {

@@ -1,3 +1,5 @@
+import { vec3 } from 'gl-matrix';
+
 import { RADIANS_PER_DEGREE } from '../../../utils/angles';
 import { getScreenTiltRad, MAX_FLAT_TILT_RAD, type MountModel } from '../MountModel';
 import { ConditionTimer } from './ConditionTimer';
@@ -6,7 +8,7 @@ import type { MotionStatistics } from './MotionStatistics';
 /** A flat device may be tilted this far, to try the instrument, and still count as flat. */
 const MIN_UPRIGHT_TILT_RAD = 55 * RADIANS_PER_DEGREE;
 const MAX_UPRIGHT_ROLL_RAD = 30 * RADIANS_PER_DEGREE;
-const MAX_SETTLED_RATE_DEVIATION_RAD_PER_S = 8 * RADIANS_PER_DEGREE;
+const MAX_SETTLED_RATE_RAD_PER_S = 8 * RADIANS_PER_DEGREE;
 const MIN_SETTLED_DURATION_S = 1;
 
 /** Detects on the ground that a flat device was put upright, or an upright one laid flat. */
@@ -21,8 +23,7 @@ export class GroundMountMonitor {
   /** Returns true once the device has settled in the other kind of mount. */
   detectChange(durationS: number): boolean {
     const hasSettled =
-      this.motion.getRateDeviationRadPerS() < MAX_SETTLED_RATE_DEVIATION_RAD_PER_S &&
-      this.isInOtherMount();
+      vec3.length(this.motion.rateRadPerS) < MAX_SETTLED_RATE_RAD_PER_S && this.isInOtherMount();
     if (this.timer.update(hasSettled, durationS) < MIN_SETTLED_DURATION_S) return false;
     this.timer.reset();
     return true;

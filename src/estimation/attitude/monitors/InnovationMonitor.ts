@@ -2,9 +2,10 @@ import { computeLowPassGain } from '../../airData/smoothing';
 import { ConditionTimer } from './ConditionTimer';
 
 const TIME_CONSTANT_S = 3;
+const RAISED_RMS_SIGMAS = 1.5;
 const MAX_RMS_SIGMAS = 2;
-/** Caps the effect of one outlier. */
-const MAX_COUNTED_SIGMAS = 6;
+/** Caps the effect of an outlier, so that one alone raises no flag. */
+const MAX_COUNTED_SIGMAS = 3.2;
 const MIN_DIVERGED_DURATION_S = 15;
 
 /** Detects that an aiding source keeps disagreeing with the filter. */
@@ -22,6 +23,11 @@ export class InnovationMonitor {
     this.meanSquaredSigmas +=
       computeLowPassGain(intervalS, TIME_CONSTANT_S) * (squaredSigmas - this.meanSquaredSigmas);
     this.highTimer.update(this.isHigh(), intervalS);
+  }
+
+  /** Larger than noise explains, though not yet `isHigh`. */
+  isRaised(): boolean {
+    return this.meanSquaredSigmas > RAISED_RMS_SIGMAS ** 2;
   }
 
   isHigh(): boolean {

@@ -13,6 +13,10 @@ const MIN_REPEAT_COUNT = 4;
 /** Noise reverses the sample-to-sample change in about 80 % of samples; smooth motion, in none. */
 const MIN_NOISY_REVERSAL_SHARE = 0.3;
 
+function getPeak({ x, y, z }: VectorSample): number {
+  return Math.max(Math.abs(x), Math.abs(y), Math.abs(z));
+}
+
 /** Validates one three-axis stream, and measures its age, rate, vibration and repetition. */
 export class SensorStreamMonitor {
   /** Time from the previous to the latest accepted sample. 0 at the start and after a gap. */
@@ -21,7 +25,6 @@ export class SensorStreamMonitor {
   isSaturated = false;
 
   private latest: VectorSample | null = null;
-  private previousPeak = 0;
   private changeX = 0;
   private changeY = 0;
   private changeZ = 0;
@@ -36,7 +39,7 @@ export class SensorStreamMonitor {
 
   /**
    * @param saturationLimit The smallest range that the sensor may have.
-   * @param plausibleLimit A component of this magnitude is corrupt.
+   * @param plausibleLimit A sample of this magnitude is corrupt.
    */
   constructor(
     private readonly saturationLimit: number,
@@ -45,16 +48,20 @@ export class SensorStreamMonitor {
 
   /** Returns false for a sample that is non-finite, implausible, repeated or out of order. */
   acceptSample(sample: VectorSample): boolean {
-    const peak = Math.max(Math.abs(sample.x), Math.abs(sample.y), Math.abs(sample.z));
-    if (!(peak < this.plausibleLimit) || !Number.isFinite(sample.timestampS)) return false;
+    const { x, y, z, timestampS } = sample;
+    const squaredLength = x * x + y * y + z * z;
+    if (!(squaredLength < this.plausibleLimit * this.plausibleLimit && Number.isFinite(timestampS)))
+      return false;
     const previous = this.latest;
-    const intervalS = previous ? sample.timestampS - previous.timestampS : Infinity;
+    const intervalS = previous ? timestampS - previous.timestampS : Infinity;
     if (intervalS <= 0 && !this.detectClockReset(intervalS)) return false;
 
     this.outdatedSampleCount = 0;
     this.latest = sample;
-    this.isSaturated = peak >= this.saturationLimit && peak === this.previousPeak;
-    this.previousPeak = peak;
+    this.isSaturated =
+      squaredLength >= this.saturationLimit * this.saturationLimit &&
+      previous !== null &&
+      this.isClipping(sample, previous);
     this.intervalS = intervalS > 0 && intervalS <= MAX_SAMPLE_INTERVAL_S ? intervalS : 0;
     if (previous && this.intervalS > 0) this.updateStatistics(sample, previous);
     return true;
@@ -80,6 +87,11 @@ export class SensorStreamMonitor {
   /** Whether the stream showed noise before its present run of identical values. */
   wasNoisy(): boolean {
     return this.reversalShareBeforeRepeat > MIN_NOISY_REVERSAL_SHARE;
+  }
+
+  private isClipping(sample: VectorSample, previous: VectorSample): boolean {
+    const peak = getPeak(sample);
+    return peak >= this.saturationLimit && peak === getPeak(previous);
   }
 
   private detectClockReset(intervalS: number): boolean {
