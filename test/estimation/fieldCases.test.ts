@@ -21,38 +21,42 @@ const START_IN_TURN = {
 describe.each(SENSOR_GRADES)('with $sensors sensors', ({ sensorErrors }) => {
   describe.each([0, 30])('in a 120 s standard-rate turn in %d kt of wind', (speedKt) => {
     const wind = { fromTrueDeg: 300, speedKt };
-    const flyTurn = () =>
-      new SimulatedFlight({ sensorErrors, wind, maneuvers: LONG_TURN }).flyUntil(140);
+    let flight;
+    beforeAll(() => {
+      flight = new SimulatedFlight({ sensorErrors, wind, maneuvers: LONG_TURN }).flyUntil(140);
+    });
 
     test('the horizon holds the bank', () => {
-      for (const row of flyTurn().getRows(25)) {
-        expect(Math.abs(row.rollDeg - STANDARD_RATE_BANK_DEG)).toBeLessThan(2);
-      }
+      const errorsDeg = flight
+        .getRows(25)
+        .map((row) => Math.abs(row.rollDeg - STANDARD_RATE_BANK_DEG));
+      expect(Math.max(...errorsDeg)).toBeLessThan(2);
     });
 
     test('the ball is centered', () => {
-      for (const row of flyTurn().getRows(25)) {
-        expect(Math.abs(row.state.load.slipG)).toBeLessThan(0.035);
-      }
+      const slipsG = flight.getRows(25).map((row) => Math.abs(row.state.load.slipG));
+      expect(Math.max(...slipsG)).toBeLessThan(0.035);
     });
   });
 
   describe('when GPS is lost from 30 s to 90 s in a turn', () => {
     const outages = [{ sensor: 'gps', startS: 30, endS: 90 }];
-    const flyTurn = () =>
-      new SimulatedFlight({ sensorErrors, outages, maneuvers: LONG_TURN }).flyUntil(140);
+    let flight;
+    beforeAll(() => {
+      flight = new SimulatedFlight({ sensorErrors, outages, maneuvers: LONG_TURN }).flyUntil(140);
+    });
 
     test('GPS and speed are removed', () => {
-      const { gps, speed } = flyTurn().getRow(34).state;
+      const { gps, speed } = flight.getRow(34).state;
       expect([gps.status, speed.speedMPerS]).toEqual(['unavailable', null]);
     });
 
     test('the horizon stays within 3°', () => {
-      expect(flyTurn().getWorstErrorDeg(20)).toBeLessThan(3);
+      expect(flight.getWorstErrorDeg(20)).toBeLessThan(3);
     });
 
     test('the roll does not jump when fixes return', () => {
-      const rows = flyTurn().getRows(89, 110);
+      const rows = flight.getRows(89, 110);
       const stepsDeg = rows
         .slice(1)
         .map((row, index) => Math.abs(row.rollDeg - rows[index].rollDeg));
@@ -75,14 +79,16 @@ describe.each(SENSOR_GRADES)('with $sensors sensors', ({ sensorErrors }) => {
   });
 
   describe('after a launch in a turn', () => {
-    const flyTurn = () => new SimulatedFlight({ sensorErrors, ...START_IN_TURN }).flyUntil(70);
+    let flight;
+    beforeAll(() => {
+      flight = new SimulatedFlight({ sensorErrors, ...START_IN_TURN }).flyUntil(70);
+    });
 
     test('alignment warns of motion', () => {
-      expect(flyTurn().getRow(11).alignment.hasMotionWarning).toBe(true);
+      expect(flight.getRow(11).alignment.hasMotionWarning).toBe(true);
     });
 
     test('the turn rate is not stored as gyro bias', () => {
-      const flight = flyTurn();
       expect(Math.abs(flight.getRow(30).turnRateDegPerS - 3)).toBeLessThan(0.5);
       expect(Math.abs(flight.getRow(60).turnRateDegPerS)).toBeLessThan(0.5);
     });
@@ -92,46 +98,51 @@ describe.each(SENSOR_GRADES)('with $sensors sensors', ({ sensorErrors }) => {
     { compass: 'with', outages: NO_GPS },
     { compass: 'without', outages: [...NO_GPS, { sensor: 'magnetometer' }] },
   ])('after a launch in a turn without GPS, $compass a magnetometer', ({ outages }) => {
-    const flyTurn = () =>
-      new SimulatedFlight({ sensorErrors, outages, ...START_IN_TURN }).flyUntil(120);
+    let flight;
+    beforeAll(() => {
+      flight = new SimulatedFlight({ sensorErrors, outages, ...START_IN_TURN }).flyUntil(120);
+    });
 
     test('the horizon is never valid while 5° wrong', () => {
-      expect(flyTurn().getWorstValidErrorDeg()).toBeLessThan(5);
+      expect(flight.getWorstValidErrorDeg()).toBeLessThan(5);
     });
 
     test('the horizon is within 3° 60 s after rolling level', () => {
-      expect(flyTurn().getWorstErrorDeg(100)).toBeLessThan(3);
+      expect(flight.getWorstErrorDeg(100)).toBeLessThan(3);
     });
   });
+});
 
-  describe.each([
-    { gps: 'with', outages: [] },
-    { gps: 'without', outages: NO_GPS },
-  ])('when the device is lifted from the lap into a mount, $gps GPS', ({ outages }) => {
-    const flyMove = () =>
-      new SimulatedFlight(
-        {
-          sensorErrors,
-          outages,
-          mount: FLAT_MOUNT,
-          maneuvers: [{ durationS: 40 }, { durationS: 2, mount: UPRIGHT_MOUNT }, { durationS: 60 }],
-        },
-        { rowIntervalS: 0.02 },
-      ).flyUntil(90);
+// Without GPS or vibration nothing shows flight, and tilting a flat device is a valid bank.
+describe.each([
+  { label: 'with GPS', sensorErrors: COCKPIT_SENSORS, outages: [] },
+  { label: 'with GPS and noise-free sensors', sensorErrors: NOISE_FREE_SENSORS, outages: [] },
+  { label: 'without GPS', sensorErrors: COCKPIT_SENSORS, outages: NO_GPS },
+])('when the device is lifted from the lap into a mount, $label', ({ sensorErrors, outages }) => {
+  let flight;
+  beforeAll(() => {
+    flight = new SimulatedFlight(
+      {
+        sensorErrors,
+        outages,
+        mount: FLAT_MOUNT,
+        maneuvers: [{ durationS: 40 }, { durationS: 2, mount: UPRIGHT_MOUNT }, { durationS: 60 }],
+      },
+      { rowIntervalS: 0.02 },
+    ).flyUntil(90);
+  });
 
-    test('the horizon is never valid while wrongly mapped', () => {
-      expect(flyMove().getWorstValidErrorDeg()).toBeLessThan(5);
-    });
+  test('the horizon is never valid while wrongly mapped', () => {
+    expect(flight.getWorstValidErrorDeg()).toBeLessThan(5);
+  });
 
-    test('the failure names the move', () => {
-      expect(flyMove().getStatuses(40)).toContain('failed:deviceMoved');
-    });
+  test('the failure names the move', () => {
+    expect(flight.getStatuses(40)).toContain('failed:deviceMoved');
+  });
 
-    test('the horizon is right again within 30 s', () => {
-      const flight = flyMove();
-      expect(flight.getRow(72).mount.kind).toBe('upright');
-      expect(flight.getWorstErrorDeg(72)).toBeLessThan(3);
-    });
+  test('the horizon is right again within 30 s', () => {
+    expect(flight.getRow(72).mount.kind).toBe('upright');
+    expect(flight.getWorstErrorDeg(72)).toBeLessThan(3);
   });
 });
 
