@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../dev/fakes/createFakeServices';
 import { FakeSharingService } from '../../dev/fakes/FakeSharingService';
+import { pressButtons } from '../support/operateSettings';
 import { advanceTime, renderApp, renderPanel } from '../support/renderApp';
-import { pressButtons } from './pressButtons';
 import { ANDROID, PARKED, createServicesWithRecordings } from './recordingHarness';
 
 async function openRecordings(services) {

@@ -6,8 +6,8 @@ import { writeSyntheticRecording } from '../../dev/fakes/writeSyntheticRecording
 import { RuntimeContext } from '../../src/hooks/useRuntime';
 import { createAppRuntime } from '../../src/runtime/appRuntime';
 import { RecordingsScreen } from '../../src/screens/RecordingsScreen';
+import { pressButtons } from '../support/operateSettings';
 import { advanceTime } from '../support/renderApp';
-import { pressButtons } from './pressButtons';
 import {
   ANDROID,
   CRUISING,
@@ -56,6 +56,13 @@ test('unreadable storage shows an error that a retry clears', async () => {
   services.documentFiles.shouldFailReads = false;
   await pressButtons('Try again');
   expect(screen.getByText('Circuits')).toBeOnTheScreen();
+});
+
+test('the list is loading, not empty, until the index has been read', async () => {
+  const services = createFakeServices(PARKED);
+  services.keyValueStorage.getItem = () => new Promise(() => {});
+  await renderRecordingsScreen(services);
+  expect(screen.getByText('Looking for recordings…')).toBeOnTheScreen();
 });
 
 test('a failed delete says so and keeps the recording', async () => {

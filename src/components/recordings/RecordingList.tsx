@@ -41,7 +41,7 @@ export function RecordingList({ onAction }: RecordingListProps) {
           )}
         </View>
       )}
-      ListHeaderComponent={hasRecordings ? ListNotices : null}
+      ListHeaderComponent={ListNotices}
       ListFooterComponent={hasRecordings ? FilesFooter : null}
       ListEmptyComponent={EmptyList}
       stickySectionHeadersEnabled={false}
@@ -57,9 +57,10 @@ function ListNotices() {
   const { t } = useTranslation();
   const { library, externalCopies } = useRuntime().recordings;
   const { status } = useStore(library.stateStore);
+  const hasRecordings = useRecordings().length > 0;
   return (
     <View style={styles.notices}>
-      {status === 'failed' && (
+      {status === 'failed' && hasRecordings && (
         <NoticeCard
           iconName="warning-outline"
           isCaution
