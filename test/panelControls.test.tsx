@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { longPressAircraft, readAttitude, readPanelText } from './support/readPanel';
+import { longPressAircraft, readAttitude, readPanelText, tapAircraft } from './support/readPanel';
 import { advanceTime, renderPanel } from './support/renderApp';
 
 function performAircraftAction(actionName) {
@@ -31,6 +31,14 @@ test('a long press opens Quick trims and leaves the pitch zero alone', async () 
   await longPressAircraft();
 
   expect(screen.getByRole('heading', { name: 'Quick trims' })).toBeTruthy();
+  expect(readPanelText('pitch-trim')).toBeNull();
+});
+
+test('a tap on the aircraft stores no pitch zero while a sheet is open', async () => {
+  await renderPanel({ scenario: 'parkedPitch4' });
+  await longPressAircraft();
+  await tapAircraft();
+
   expect(readPanelText('pitch-trim')).toBeNull();
 });
 

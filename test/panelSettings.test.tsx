@@ -40,7 +40,7 @@ describe('units', () => {
     const flight = { maneuvers: [{ durationS: 60, verticalSpeedFpm: 500 }] };
     await renderPanel({ scenario: { flight }, settings: { units: 'm_kmh' } });
 
-    expect(readTapeLabels('speed')).toEqual(['220', '200', '160', '140']);
+    expect(readTapeLabels('speed')).toEqual(['240', '220', '200', '160', '140']);
     expect(readTapeLabels('altitude')).toEqual(['1150', '1050', '1000']);
     expect(readDigits('vertical-speed')).toMatch(/^2\.[56]$/);
   });

@@ -78,8 +78,8 @@ describe('speed tape', () => {
 
 describe('altitude tape', () => {
   test.each([
-    [45_000, ['45200', '45100', '44900', '44800']],
-    [-1000, ['-800', '-900', '-1100', '-1200']],
+    [45_000, ['45200', '45100', '44900', '44800', '44700']],
+    [-1000, ['-800', '-900', '-1100', '-1200', '-1300']],
   ])('it shows %i ft', async (altitudeFt, expectedLabels) => {
     await renderPanel({ scenario: { flight: { initialState: { altitudeFt } } } });
 

@@ -40,11 +40,7 @@ export function PanelScreen() {
 
   return (
     <View style={styles.fill}>
-      <InstrumentPanel
-        frame={frame}
-        hasAirportChip={sheetName === null}
-        onOpenSheet={setSheetName}
-      />
+      <InstrumentPanel frame={frame} isSheetOpen={sheetName !== null} onOpenSheet={setSheetName} />
       {hasMap && (
         <ErrorBoundary>
           <MapPane />

@@ -39,7 +39,7 @@ function TapeLabel(props: TapeLabelsProps & { index: number }) {
   const { value, pointsPerUnit, isHorizontal, labelRect, fontSize, formatLabel, index } = props;
   const { minimumOffset, maximumOffset, readoutOffset } = props;
   const { labelStep, minimum = -Infinity } = props.graduation;
-  const fadeLength = fontSize * 0.45;
+  const fadeLength = fontSize * 0.3;
 
   const labelValue = useDerivedValue(() => {
     const phase = index * labelStep;

@@ -15,7 +15,7 @@ import { TrendBar } from './TrendBar';
 /** Sizes at `scale` 1. */
 const HEADER_HEIGHT = 24;
 const FOOTER_HEIGHT = 34;
-const READOUT_HEIGHT = 38;
+const READOUT_HEIGHT = 36;
 const TICK_LENGTH = 11;
 const LABEL_HEIGHT = 20;
 /** Half the height of a label's digits. */
@@ -62,7 +62,7 @@ export function VerticalTape(props: VerticalTapeProps) {
   const centerY = rect.height / 2;
   const top = HEADER_HEIGHT * scale;
   const bottom = rect.height - (footer ? FOOTER_HEIGHT : RADII.tile - 4) * scale;
-  const pointsPerUnit = (rect.height - top) / tapeScale.visibleRange;
+  const pointsPerUnit = (rect.height - 2 * top) / tapeScale.visibleRange;
   const tickLength = TICK_LENGTH * scale;
   const labelIndent = tickLength + 5 * scale;
   const getLeft = (indent: number, width: number) =>

@@ -16,11 +16,13 @@ const MAXIMUM_DRIFT = 24;
 
 export interface AircraftButtonProps {
   layout: InstrumentLayout;
+  /** On Android a transparent view above a gesture, such as a sheet's backdrop, does not block it. */
+  isEnabled: boolean;
   onLongPress: () => void;
 }
 
 /** The touch target over the aircraft symbol: a tap zeroes the pitch. */
-export function AircraftButton({ layout, onLongPress }: AircraftButtonProps) {
+export function AircraftButton({ layout, isEnabled, onLongPress }: AircraftButtonProps) {
   const { centerX, centerY, aircraftHalfSpan, scale } = layout;
   const { t } = useTranslation();
   const palette = usePalette();
@@ -34,6 +36,7 @@ export function AircraftButton({ layout, onLongPress }: AircraftButtonProps) {
   };
   const longPress = Gesture.LongPress()
     .withTestId('aircraft-long-press')
+    .enabled(isEnabled)
     .runOnJS(true)
     .minDuration(LONG_PRESS_DURATION_MS)
     .maxDistance(MAXIMUM_DRIFT)
@@ -42,6 +45,7 @@ export function AircraftButton({ layout, onLongPress }: AircraftButtonProps) {
     .onFinalize(() => setIsPressed(false));
   const tap = Gesture.Tap()
     .withTestId('aircraft-tap')
+    .enabled(isEnabled)
     .runOnJS(true)
     .maxDuration(LONG_PRESS_DURATION_MS)
     .maxDistance(MAXIMUM_DRIFT)

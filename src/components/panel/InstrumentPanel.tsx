@@ -26,12 +26,12 @@ export type PanelSheetName = 'wind' | 'altimeter' | 'trims' | 'airport';
 
 export interface InstrumentPanelProps {
   frame: Required<Omit<InstrumentFrame, 'headerHeight'>>;
-  hasAirportChip: boolean;
+  isSheetOpen: boolean;
   onOpenSheet: (sheetName: PanelSheetName) => void;
 }
 
 /** The live instruments with their flags, cues and controls. */
-export function InstrumentPanel({ frame, hasAirportChip, onOpenSheet }: InstrumentPanelProps) {
+export function InstrumentPanel({ frame, isSheetOpen, onOpenSheet }: InstrumentPanelProps) {
   const readings = useLiveReadings();
   const layout = useMemo(() => {
     const headerHeight = HEADER_HEIGHT + (isCompactFrame(frame) ? FLAG_ROW_HEIGHT : 0);
@@ -61,12 +61,16 @@ export function InstrumentPanel({ frame, hasAirportChip, onOpenSheet }: Instrume
         onEditWind={() => onOpenSheet('wind')}
         onEditAltimeterSetting={() => onOpenSheet('altimeter')}
       />
-      <AircraftButton layout={layout} onLongPress={() => onOpenSheet('trims')} />
+      <AircraftButton
+        layout={layout}
+        isEnabled={!isSheetOpen}
+        onLongPress={() => onOpenSheet('trims')}
+      />
       {hasPitchZeroHint && <PitchZeroHint layout={layout} />}
       {!isDecluttered && (
         <PanelFooter
           layout={layout}
-          hasAirportChip={hasAirportChip}
+          hasAirportChip={!isSheetOpen}
           onSelectAirport={() => onOpenSheet('airport')}
         />
       )}
