@@ -41,7 +41,7 @@ describe('units', () => {
     await renderPanel({ scenario: { flight }, settings: { units: 'm_kmh' } });
 
     expect(readTapeLabels('speed')).toEqual(['240', '220', '200', '160', '140']);
-    expect(readTapeLabels('altitude')).toEqual(['1150', '1050', '1000']);
+    expect(readTapeLabels('altitude')).toEqual(['1200', '1150', '1050', '1000']);
     expect(readDigits('vertical-speed')).toMatch(/^2\.[56]$/);
   });
 
