@@ -203,7 +203,7 @@ export class AttitudeSolver {
       this.handleMountChange();
     } else if (!deviceMotion.isAbrupt && !deviceMotion.isDisplaced) {
       this.deferredPriors.update(isGpsAided);
-      flightDirectionAiding.update(step);
+      flightDirectionAiding.update(step.durationS);
       this.meanAirspeedAiding.update(step.durationS, isGpsAided);
       if (flightDirectionAiding.innovations.hasDiverged()) this.restart();
     }

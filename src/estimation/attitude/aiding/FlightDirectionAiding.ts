@@ -6,7 +6,6 @@ import { computeLowPassGain } from '../../airData/smoothing';
 import { AIR_VELOCITY, MOUNT_PITCH, MOUNT_YAW } from '../filter/errorState';
 import type { NavigationFilter } from '../filter/NavigationFilter';
 import { SparseRow } from '../filter/SparseRow';
-import type { InertialStep } from '../filter/StrapdownIntegrator';
 import { DOWN, RIGHT, type FlightAxes } from '../FlightAxes';
 import { InnovationMonitor } from '../monitors/InnovationMonitor';
 import type { MotionStatistics } from '../monitors/MotionStatistics';
@@ -30,9 +29,6 @@ const SIDESLIP_RAD_PER_G = 0.5;
 /** A lateral load that lasts this long comes from a rolled mount, not from a sideslip. */
 const MEAN_LATERAL_LOAD_TIME_CONSTANT_S = 120;
 
-/** Mount pitch noise in rad/√s per relative rate of change of the airspeed, in 1/s. */
-const SPEED_CHANGE_NOISE_RAD_SQRT_S = 1;
-const SPEED_RATE_TIME_CONSTANT_S = 3;
 const MIN_AIRSPEED_M_PER_S = 15;
 
 /**
@@ -45,7 +41,6 @@ export class FlightDirectionAiding {
   private elapsedS = 0;
   private totalDurationS = 0;
   private meanLateralLoadG = 0;
-  private speedRatePerS = 0;
   private readonly jacobian = new SparseRow();
   private readonly vector = createVector();
 
@@ -60,10 +55,9 @@ export class FlightDirectionAiding {
     this.totalDurationS = 0;
   }
 
-  update(step: InertialStep): void {
+  update(durationS: number): void {
     const { flightAxes, motion, vector } = this;
-    this.addAngleOfAttackNoise(step);
-    this.elapsedS += step.durationS;
+    this.elapsedS += durationS;
     const rollRateRadPerS = flightAxes.transformFromDevice(vector, motion.rateRadPerS)[0];
     const isRolling = Math.abs(rollRateRadPerS) > MIN_ROLL_RATE_RAD_PER_S;
     if (this.elapsedS < (isRolling ? ROLLING_INTERVAL_S : INTERVAL_S)) return;
@@ -86,24 +80,6 @@ export class FlightDirectionAiding {
       computeLowPassGain(this.elapsedS, timeConstantS) * (lateralLoadG - this.meanLateralLoadG);
     this.totalDurationS += this.elapsedS;
     return lateralLoadG - this.meanLateralLoadG;
-  }
-
-  /** The mount pitch includes the angle of attack, which follows the airspeed. */
-  private addAngleOfAttackNoise({ durationS, forceNedMPerS2 }: InertialStep): void {
-    const { filter } = this;
-    const velocity = filter.airVelocityNedMPerS;
-    const speedMPerS = Math.max(vec3.length(velocity), MIN_AIRSPEED_M_PER_S);
-    const accelerationMPerS2 =
-      (vec3.dot(forceNedMPerS2, velocity) + STANDARD_GRAVITY_M_PER_S2 * velocity[2]) / speedMPerS;
-    this.speedRatePerS +=
-      computeLowPassGain(durationS, SPEED_RATE_TIME_CONSTANT_S) *
-      (accelerationMPerS2 / speedMPerS - this.speedRatePerS);
-    // A pitch error also looks like a change of speed; that part does not count.
-    const pitchSigmaRad = Math.SQRT1_2 * filter.getTiltSigmaRad();
-    const uncertainRatePerS = (STANDARD_GRAVITY_M_PER_S2 * pitchSigmaRad) / speedMPerS;
-    const noiseRad =
-      SPEED_CHANGE_NOISE_RAD_SQRT_S * Math.max(Math.abs(this.speedRatePerS) - uncertainRatePerS, 0);
-    filter.covariance.addVariance(MOUNT_PITCH, 1, noiseRad ** 2 * durationS);
   }
 
   private fuseSideslip(sideslipLoadG: number, gustSigmaMPerS: number): number {

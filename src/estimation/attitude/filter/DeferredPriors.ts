@@ -9,6 +9,8 @@ import type { NavigationFilter } from './NavigationFilter';
 import { SparseRow } from './SparseRow';
 
 export const MOUNT_YAW_SIGMA_RAD = 0.15;
+/** With GPS, straight flight shows the mount yaw, but only as far as the wind is known. */
+const STRAIGHT_FLIGHT_YAW_SIGMA_RAD = 0.07;
 const AIRSPEED_SIGMA_M_PER_S = 20;
 const MIN_BANK_RAD = 5 * RADIANS_PER_DEGREE;
 const MIN_TURN_RATE_RAD_PER_S = 2 * RADIANS_PER_DEGREE;
@@ -16,12 +18,13 @@ const MIN_TURN_RATE_RAD_PER_S = 2 * RADIANS_PER_DEGREE;
 /**
  * Without GPS, straight flight says nothing about the mount yaw or the airspeed. A linearized
  * filter would still learn both from gusts, and learn them wrongly. Their uncertainty therefore
- * enters the covariance only with the first fix or the first turn.
+ * enters the covariance only when the first turn begins.
  */
 export class DeferredPriors {
-  isMountYawDeferred = true;
   isAirspeedDeferred = false;
 
+  private isAwaitingFix = true;
+  private isAwaitingBank = true;
   private readonly direction = new SparseRow();
   private readonly vector = createVector();
 
@@ -31,24 +34,36 @@ export class DeferredPriors {
     private readonly motion: MotionStatistics,
   ) {}
 
-  /** `flightAxes` must be up to date. */
-  update(isGpsAided: boolean): void {
-    if (!this.isMountYawDeferred && !this.isAirspeedDeferred) return;
-    if (!isGpsAided && !this.isInTurn()) return;
-    if (this.isMountYawDeferred) this.addMountYawPrior();
-    if (this.isAirspeedDeferred) this.addAirspeedPrior();
+  deferMountYaw(): void {
+    this.isAwaitingFix = true;
+    this.isAwaitingBank = true;
   }
 
-  private isInTurn(): boolean {
+  /** `flightAxes` must be up to date. */
+  update(isGpsAided: boolean): void {
+    if (this.isAwaitingFix && isGpsAided) {
+      this.isAwaitingFix = false;
+      this.addMountYawPrior(STRAIGHT_FLIGHT_YAW_SIGMA_RAD);
+    }
+    if (this.isAwaitingBank && this.isBanked()) {
+      this.isAwaitingFix = false;
+      this.isAwaitingBank = false;
+      this.addMountYawPrior(MOUNT_YAW_SIGMA_RAD);
+    }
+    if (this.isAirspeedDeferred && (this.isBanked() || this.isTurning())) this.addAirspeedPrior();
+  }
+
+  private isBanked(): boolean {
     const bankSine = Math.abs(this.flightAxes.transformToNed(this.vector, RIGHT)[2]);
-    return (
-      bankSine > MIN_BANK_RAD + this.filter.getTiltSigmaRad() ||
-      Math.abs(this.motion.slowVerticalRateRadPerS) > MIN_TURN_RATE_RAD_PER_S
-    );
+    return bankSine > MIN_BANK_RAD + this.filter.getTiltSigmaRad();
+  }
+
+  private isTurning(): boolean {
+    return Math.abs(this.motion.slowVerticalRateRadPerS) > MIN_TURN_RATE_RAD_PER_S;
   }
 
   /** A mount yaw turns the device, and leaves the true velocity as it is. */
-  private addMountYawPrior(): void {
+  private addMountYawPrior(sigmaRad: number): void {
     const velocityError = vec3.cross(this.vector, this.filter.airVelocityNedMPerS, DOWN);
     this.direction
       .clear()
@@ -56,8 +71,7 @@ export class DeferredPriors {
       .addTerm(HEADING, 1)
       .addTerm(MAGNETIC_BEARING, 1)
       .addVector(AIR_VELOCITY, velocityError);
-    this.filter.covariance.addNoise(this.direction, MOUNT_YAW_SIGMA_RAD ** 2);
-    this.isMountYawDeferred = false;
+    this.filter.covariance.addNoise(this.direction, sigmaRad ** 2);
   }
 
   private addAirspeedPrior(): void {

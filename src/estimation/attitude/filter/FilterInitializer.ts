@@ -65,7 +65,7 @@ export class FilterInitializer {
     filter.mountYawRad = 0;
     filter.mountPitchRad = mountPitchRad;
     filter.covariance.resetStates(MOUNT_YAW, 1, 0);
-    this.deferredPriors.isMountYawDeferred = true;
+    this.deferredPriors.deferMountYaw();
     filter.covariance.resetStates(MOUNT_PITCH, 1, MOUNT_PITCH_SIGMA_RAD);
   }
 

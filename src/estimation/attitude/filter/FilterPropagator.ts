@@ -16,6 +16,7 @@ import {
 } from './errorState';
 import type { NavigationFilter } from './NavigationFilter';
 import { SparseRow } from './SparseRow';
+import { SpeedChangeNoise } from './SpeedChangeNoise';
 import type { InertialStep } from './StrapdownIntegrator';
 
 /** Process noise: the standard deviation that a state gains in one second. */
@@ -59,15 +60,20 @@ export class FilterPropagator {
   private readonly deviceToNed: mat3 = new Float64Array(9);
   private readonly accelerationNedMPerS2 = createVector();
 
-  constructor(private readonly filter: NavigationFilter) {}
+  private readonly speedChangeNoise: SpeedChangeNoise;
+
+  constructor(private readonly filter: NavigationFilter) {
+    this.speedChangeNoise = new SpeedChangeNoise(filter);
+  }
 
   propagate(step: InertialStep, vibration: VibrationLevels, isInFlight: boolean): void {
     this.propagateNominalState(step);
     this.propagateErrors(step);
     this.addSensorNoise(step, vibration);
     this.addRandomWalks(step.durationS);
-    if (isInFlight)
-      this.filter.covariance.addVariance(AIR_VELOCITY, 2, WIND_NOISE_M_PER_S ** 2 * step.durationS);
+    if (!isInFlight) return;
+    this.filter.covariance.addVariance(AIR_VELOCITY, 2, WIND_NOISE_M_PER_S ** 2 * step.durationS);
+    this.speedChangeNoise.update(step);
   }
 
   private propagateNominalState({ durationS, forceNedMPerS2 }: InertialStep): void {
