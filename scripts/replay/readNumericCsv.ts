@@ -18,7 +18,7 @@ function isBlankRow(cells: readonly string[]): boolean {
 }
 
 function parseRows(filePath: string): string[][] {
-  const text = readTextFile(filePath);
+  const text = readTextFile(filePath).replace(/\r\n?/g, '\n');
   const { delimiter } = Papa.parse(text, { preview: 10, skipEmptyLines: 'greedy' }).meta;
   // Empty lines are kept, so that a row's index gives its line number.
   const { data, errors } = Papa.parse<string[]>(text, { delimiter });

@@ -131,6 +131,24 @@ describe('the flight phase', () => {
     expect(flight.getWorstErrorDeg(20)).toBeLessThan(2);
   });
 
+  test('taxiing in after a landing in wind leaves the horizon valid', () => {
+    const flight = new SimulatedFlight({
+      sensorErrors: COCKPIT_SENSORS,
+      wind: { fromTrueDeg: 0, speedKt: 20 },
+      initialState: { speedKt: 70 },
+      maneuvers: [
+        { durationS: 20, rollDeg: 20 },
+        { durationS: 20, rollDeg: -20 },
+        { durationS: 10 },
+        { durationS: 15, isOnGround: true, speedKt: 12, accelerationG: 0.2 },
+        { durationS: 10, turnRateDegPerS: 10 },
+        { durationS: 40 },
+      ],
+    }).flyUntil(115);
+    expect(flight.getStatuses(45)).toEqual(['valid']);
+    expect(flight.getWorstErrorDeg(45)).toBeLessThan(2);
+  });
+
   test('smooth flight without GPS is found by its first turn', () => {
     const flight = new SimulatedFlight({
       sensorErrors: BIASED_SENSORS,

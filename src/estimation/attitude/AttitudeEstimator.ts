@@ -61,6 +61,7 @@ export class AttitudeEstimator {
       mountModel.detectKind([sample.x, sample.y, sample.z]);
       this.alignment.registerSample(sample.timestampS);
     }
+    if (accelerometer.intervalS === 0) this.solver.restartLeveling();
     this.integrator.addAccelerometerSample(sample, accelerometer.intervalS);
   }
 

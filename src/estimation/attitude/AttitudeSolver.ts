@@ -17,7 +17,7 @@ import { NavigationFilter } from './filter/NavigationFilter';
 import type { InertialStep } from './filter/StrapdownIntegrator';
 import { DOWN, FlightAxes } from './FlightAxes';
 import { DeviceMotionMonitor } from './monitors/DeviceMotionMonitor';
-import { FlightPhaseMonitor } from './monitors/FlightPhaseMonitor';
+import { FlightPhaseMonitor, MIN_FLIGHT_SPEED_M_PER_S } from './monitors/FlightPhaseMonitor';
 import { GroundMountMonitor } from './monitors/GroundMountMonitor';
 import { MotionStatistics } from './monitors/MotionStatistics';
 import { MountModel } from './MountModel';
@@ -136,8 +136,7 @@ export class AttitudeSolver {
       this.altitudeAiding.update(step.durationS);
       if (isInFlight) this.updateInFlight(step);
       else this.updateOnGround(step, isAligning);
-      // The negation also catches NaN.
-      if (!(this.filter.getTiltSigmaRad() < MAX_TILT_SIGMA_RAD)) this.restartLeveling();
+      if (this.filter.getTiltSigmaRad() > MAX_TILT_SIGMA_RAD) this.restartLeveling();
     }
   }
 
@@ -201,6 +200,9 @@ export class AttitudeSolver {
     deviceMotion.update(step);
     if (deviceMotion.hasSettled()) {
       this.handleMountChange();
+    } else if (isGpsAided && (this.groundSpeedMPerS ?? Infinity) < MIN_FLIGHT_SPEED_M_PER_S) {
+      // Taxiing in after the landing, or hovering: the nose need not point into the airflow.
+      flightDirectionAiding.innovations.reset();
     } else if (!deviceMotion.isAbrupt && !deviceMotion.isDisplaced) {
       this.deferredPriors.update(isGpsAided);
       flightDirectionAiding.update(step.durationS);

@@ -22,13 +22,15 @@ const LATERAL_SIGMA_M_PER_S = 2;
 const VERTICAL_SIGMA_M_PER_S = 1.5;
 const LATERAL_SIGMA_M_PER_S_PER_G = 30;
 const VERTICAL_SIGMA_M_PER_S_PER_G = 8;
-const GUST_SIGMA_M_PER_S_PER_G = 30;
+const GUST_SIGMA_M_PER_S_PER_G = 45;
 
 /** Typical of a light aircraft in cruise. */
 const SIDESLIP_RAD_PER_G = 0.5;
 /** A lateral load that lasts this long comes from a rolled mount, not from a sideslip. */
 const MEAN_LATERAL_LOAD_TIME_CONSTANT_S = 120;
 
+/** The share of a gust's flow angle that comes from a swing of the nose, not of the path. */
+const NOSE_SWING_SHARE = 0.65;
 const MIN_AIRSPEED_M_PER_S = 15;
 
 /**
@@ -102,14 +104,15 @@ export class FlightDirectionAiding {
   }
 
   /**
-   * The measurement is an angle, so its Jacobian has no part along the velocity. With one, every
-   * gust that swings the nose would be explained by a lower airspeed.
+   * A lower airspeed would explain every swing of the nose, and a higher one every swing of the path.
+   * Removing the nose's share from the Jacobian keeps gusts from biasing the airspeed.
    */
   private getVelocityJacobian(axisFlight: ReadonlyVec3): SparseRow {
     const velocity = this.filter.airVelocityNedMPerS;
     const axis = this.flightAxes.transformToNed(this.vector, axisFlight);
     const squaredSpeed = Math.max(vec3.squaredLength(velocity), MIN_AIRSPEED_M_PER_S ** 2);
-    vec3.scaleAndAdd(axis, axis, velocity, -vec3.dot(axis, velocity) / squaredSpeed);
+    const scale = (NOSE_SWING_SHARE * vec3.dot(axis, velocity)) / squaredSpeed;
+    vec3.scaleAndAdd(axis, axis, velocity, -scale);
     return this.jacobian.clear().addVector(AIR_VELOCITY, axis);
   }
 }

@@ -59,7 +59,11 @@ export class DeferredPriors {
   }
 
   private isTurning(): boolean {
-    return Math.abs(this.motion.slowVerticalRateRadPerS) > MIN_TURN_RATE_RAD_PER_S;
+    const { motion } = this;
+    return (
+      Math.abs(motion.slowVerticalRateRadPerS) >
+      MIN_TURN_RATE_RAD_PER_S + motion.getRateDeviationRadPerS()
+    );
   }
 
   /** A mount yaw turns the device, and leaves the true velocity as it is. */

@@ -1,6 +1,7 @@
 import { mat3, vec3 } from 'gl-matrix';
 
 import { STANDARD_GRAVITY_M_PER_S2 } from '../../../utils/units';
+import type { MotionStatistics } from '../monitors/MotionStatistics';
 import { createVector } from '../vectors';
 import {
   ACCELEROMETER_BIAS,
@@ -22,7 +23,8 @@ import type { InertialStep } from './StrapdownIntegrator';
 /** Process noise: the standard deviation that a state gains in one second. */
 const ATTITUDE_NOISE_RAD = 0.001;
 const VELOCITY_NOISE_M_PER_S = 0.05;
-const WIND_NOISE_M_PER_S = 0.15;
+const WIND_NOISE_M_PER_S = 0.12;
+const GUST_NOISE_M_PER_S_PER_G = 4;
 const GYRO_BIAS_NOISE_RAD_PER_S = 6e-5;
 const ACCELEROMETER_BIAS_NOISE_M_PER_S2 = 3e-4;
 const ALTITUDE_NOISE_M = 0.2;
@@ -49,11 +51,6 @@ const ACCELEROMETER_VIBRATION_NOISE_SQRT_S = 0.04;
 const GAP_ANGULAR_ACCELERATION_RAD_PER_S2 = 0.05;
 const GAP_JERK_M_PER_S3 = 1;
 
-export interface VibrationLevels {
-  readonly gyroRmsRadPerS: number;
-  readonly accelerometerRmsG: number;
-}
-
 /** The prediction half of the Kalman filter. The strapdown integrator predicts the attitude. */
 export class FilterPropagator {
   private readonly row = new SparseRow();
@@ -66,13 +63,15 @@ export class FilterPropagator {
     this.speedChangeNoise = new SpeedChangeNoise(filter);
   }
 
-  propagate(step: InertialStep, vibration: VibrationLevels, isInFlight: boolean): void {
+  propagate(step: InertialStep, motion: MotionStatistics, isInFlight: boolean): void {
     this.propagateNominalState(step);
     this.propagateErrors(step);
-    this.addSensorNoise(step, vibration);
+    this.addSensorNoise(step, motion);
     this.addRandomWalks(step.durationS);
     if (!isInFlight) return;
-    this.filter.covariance.addVariance(AIR_VELOCITY, 2, WIND_NOISE_M_PER_S ** 2 * step.durationS);
+    const gustNoiseMPerS = GUST_NOISE_M_PER_S_PER_G * motion.getTurbulenceG();
+    const windDensity = WIND_NOISE_M_PER_S ** 2 + gustNoiseMPerS ** 2;
+    this.filter.covariance.addVariance(AIR_VELOCITY, 2, windDensity * step.durationS);
     this.speedChangeNoise.update(step);
   }
 
@@ -91,6 +90,7 @@ export class FilterPropagator {
   /**
    * With R the attitude, u the air velocity and g gravity, the errors follow:
    * altitude' = −(velocity + attitude × u).down
+   * ground velocity' = attitude × specific force − R · accelerometer bias
    * velocity' = g × attitude − u × (R · gyro bias) − R · accelerometer bias
    * attitude' = −R · gyro bias
    */
@@ -141,18 +141,18 @@ export class FilterPropagator {
     }
   }
 
-  private addSensorNoise(step: InertialStep, vibration: VibrationLevels): void {
+  private addSensorNoise(step: InertialStep, motion: MotionStatistics): void {
     const { durationS, longestIntervalS } = step;
-    const forceRmsMPerS2 = vibration.accelerometerRmsG * STANDARD_GRAVITY_M_PER_S2;
+    const forceRmsMPerS2 = motion.accelerometerRmsG * STANDARD_GRAVITY_M_PER_S2;
     const gapRateRadPerS = GAP_ANGULAR_ACCELERATION_RAD_PER_S2 * longestIntervalS;
     const gapForceMPerS2 = GAP_JERK_M_PER_S3 * longestIntervalS;
 
     const attitudeDensity =
       ATTITUDE_NOISE_RAD ** 2 +
       RATE_NOISE_SQRT_S ** 2 * vec3.squaredLength(step.rateDeviceRadPerS) +
-      (GYRO_VIBRATION_NOISE_SQRT_S * vibration.gyroRmsRadPerS) ** 2;
+      (GYRO_VIBRATION_NOISE_SQRT_S * motion.gyroRmsRadPerS) ** 2;
     const attitudeGapVariance =
-      (gapRateRadPerS ** 2 + vibration.gyroRmsRadPerS ** 2 / 2) * longestIntervalS ** 2;
+      (gapRateRadPerS ** 2 + motion.gyroRmsRadPerS ** 2 / 2) * longestIntervalS ** 2;
     this.filter.addAttitudeVariance(attitudeDensity * durationS + attitudeGapVariance);
 
     const velocityDensity =

@@ -9,7 +9,7 @@ import { createVector } from '../vectors';
 import { ConditionTimer } from './ConditionTimer';
 import type { MotionStatistics } from './MotionStatistics';
 
-const MIN_FLIGHT_SPEED_M_PER_S = 25 * M_PER_S_PER_KNOT;
+export const MIN_FLIGHT_SPEED_M_PER_S = 25 * M_PER_S_PER_KNOT;
 const MAX_LANDED_SPEED_M_PER_S = 5 * M_PER_S_PER_KNOT;
 const LANDED_DURATION_S = 10;
 /** Without GPS, flight is assumed this long after the last sign of being on the ground. */

@@ -8,6 +8,8 @@ import { computeLowPassGain } from '../../airData/smoothing';
 const FAST_TIME_CONSTANT_S = 0.3;
 const SLOW_TIME_CONSTANT_S = 1.5;
 const TURBULENCE_TIME_CONSTANT_S = 10;
+/** A larger deviation comes from maneuvers. */
+const MAX_TURBULENCE_G = 0.12;
 
 /** Low-passed inertial measurements in device axes. They do not depend on the attitude. */
 export class MotionStatistics {
@@ -65,7 +67,7 @@ export class MotionStatistics {
 
   /** Returns the longer-term mean of the load deviation. */
   getTurbulenceG(): number {
-    return Math.sqrt(this.turbulenceVariance);
+    return Math.min(Math.sqrt(this.turbulenceVariance), MAX_TURBULENCE_G);
   }
 
   /** Returns the deviation of the force at right angles to its mean, less what rotation explains. */
