@@ -173,6 +173,15 @@ describe('typed text', () => {
     expect(readSettings().windFromDeg).toBe(270);
   });
 
+  it('starts again after a refusal', async () => {
+    const readSettings = await openSheet(DIRECTION_ROW);
+    await enterValue('400');
+
+    await enterValue('040');
+
+    expect(readSettings().windFromDeg).toBe(40);
+  });
+
   it('is kept after "Keep editing"', async () => {
     await openSheet(DIRECTION_ROW);
     typeOnKeypad('27');

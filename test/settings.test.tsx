@@ -54,7 +54,7 @@ describe('stored settings', () => {
 
 describe('missing sensors', () => {
   it.each([
-    ['noBarometer', { altSource: 'baro' }, 'Barometric', 'GPS', /No data from a barometer/],
+    ['noBarometer', { altSource: 'baro' }, 'Barometric', 'GPS', /No barometer data/],
     [
       'noMagnetometer',
       { headingSource: 'magnetometer' },

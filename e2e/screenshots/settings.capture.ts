@@ -28,3 +28,9 @@ for (const [stateName, [scenario, ...buttonNames]] of Object.entries(STATES)) {
     await pressButtons(page, 'Settings', ...buttonNames);
   });
 }
+
+captureState('settings-microphone-denied', async (page, colorMode) => {
+  await openPanel(page, { scenario: 'microphoneDenied', settings: { colorMode } });
+  await pressButtons(page, 'Settings');
+  await page.getByText(/^The microphone is not allowed/).scrollIntoViewIfNeeded();
+});

@@ -1,12 +1,14 @@
 import { StyleSheet, TextInput, View } from 'react-native';
 import { usePalette, usePaletteStyles } from '../../theme/PaletteContext';
 import type { Palette } from '../../theme/palettes';
-import { MAXIMUM_FONT_SCALE, RADII, TEXT_STYLES, TOUCH_TARGET_SIZE } from '../../theme/tokens';
+import { RADII, TEXT_STYLES, TOUCH_TARGET_SIZE } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { buildSurfaceStyle } from '../Card';
 import type { NumberField } from './numberFields';
 
 const MAXIMUM_TEXT_LENGTH = 16;
+/** The digits are already large, and a taller field would push keys out of a small window. */
+const FIELD_FONT_SCALE = 1.15;
 
 export interface NumberInputProps {
   field: NumberField;
@@ -27,12 +29,18 @@ export function NumberInput(props: NumberInputProps) {
   return (
     <View style={[styles.frame, isActive && styles.activeFrame, isInvalid && styles.invalidFrame]}>
       <View aria-hidden style={styles.labels}>
-        <AppText variant="caption" color="textSecondary" numberOfLines={1} style={styles.label}>
-          {field.label}
-        </AppText>
-        <AppText variant="caption" color="textSecondary" numberOfLines={1} style={styles.unit}>
-          {field.unitText}
-        </AppText>
+        {[field.label, field.unitText].map((label) => (
+          <AppText
+            key={label}
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={1}
+            maxFontSizeMultiplier={FIELD_FONT_SCALE}
+            style={styles.label}
+          >
+            {label}
+          </AppText>
+        ))}
       </View>
       <TextInput
         aria-label={field.label}
@@ -42,8 +50,8 @@ export function NumberInput(props: NumberInputProps) {
         placeholderTextColor={palette.textSecondary}
         selectionColor={palette.textSecondary}
         maxLength={MAXIMUM_TEXT_LENGTH}
-        maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
-        // The system keyboard would cover the field in landscape, and is white in some modes.
+        maxFontSizeMultiplier={FIELD_FONT_SCALE}
+        // The system keyboard would cover the field in landscape, and ignores the colour mode.
         showSoftInputOnFocus={false}
         caretHidden
         autoCorrect={false}
@@ -72,7 +80,6 @@ function buildStyles(palette: Palette) {
       gap: 4,
     },
     label: { flexShrink: 1, fontSize: 12 },
-    unit: { fontSize: 12 },
     // It fills the frame, so a tap on the label also activates the field.
     input: {
       ...TEXT_STYLES.number,

@@ -6,11 +6,10 @@ import { useUndoableChange } from '../../hooks/useUndoableChange';
 import type { Settings } from '../../stores/settingsStore';
 import { AppText } from '../AppText';
 import { Sheet } from '../Sheet';
-import { StatusMessage } from '../StatusMessage';
 import { Keypad } from './Keypad';
 import type { NumberFieldBuilder } from './numberFields';
 import { NumberInput } from './NumberInput';
-import { PromptButtons } from './PromptButtons';
+import { SheetPrompt } from './SheetPrompt';
 import { useNumberEntry } from './useNumberEntry';
 
 export interface NumberSheetProps {
@@ -100,17 +99,14 @@ interface DiscardPromptProps {
 function DiscardPrompt({ onDiscard, onKeepEditing }: DiscardPromptProps) {
   const { t } = useTranslation();
   return (
-    <>
-      <StatusMessage
-        iconName="keypad-outline"
-        title={t('settings.keypad.discardTitle')}
-        message={t('settings.keypad.discardMessage')}
-      />
-      <PromptButtons
-        primaryAction={{ label: t('settings.keypad.keepEditing'), onPress: onKeepEditing }}
-        secondaryAction={{ label: t('settings.keypad.discard'), onPress: onDiscard }}
-      />
-    </>
+    <SheetPrompt
+      iconName="keypad-outline"
+      title={t('settings.keypad.discardTitle')}
+      message={t('settings.keypad.discardMessage')}
+
+      primaryAction={{ label: t('settings.keypad.keepEditing'), onPress: onKeepEditing }}
+      secondaryAction={{ label: t('settings.keypad.discard'), onPress: onDiscard }}
+    />
   );
 }
 

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Sheet } from '../Sheet';
-import { StatusMessage } from '../StatusMessage';
-import { PromptButtons } from './PromptButtons';
+import { SheetPrompt } from './SheetPrompt';
 
 export interface RealignSheetProps {
   onConfirm: () => void;
@@ -13,12 +12,11 @@ export function RealignSheet({ onConfirm, onClose }: RealignSheetProps) {
   const { t } = useTranslation();
   return (
     <Sheet title={t('settings.attitude.realign')} onClose={onClose}>
-      <StatusMessage
+      <SheetPrompt
         iconName="airplane-outline"
         title={t('settings.attitude.confirmTitle')}
         message={t('settings.attitude.confirmMessage')}
-      />
-      <PromptButtons
+
         primaryAction={{ label: t('settings.attitude.confirm'), onPress: onConfirm }}
         secondaryAction={{ label: t('common.cancel'), onPress: onClose }}
       />

@@ -5,8 +5,7 @@ import { formatSignedAngle } from '../../utils/formatSignedAngle';
 import type { IconName } from '../Icon';
 import { ProgressBar } from '../ProgressBar';
 import { Sheet } from '../Sheet';
-import { StatusMessage } from '../StatusMessage';
-import { PromptButtons } from './PromptButtons';
+import { SheetPrompt } from './SheetPrompt';
 
 const PHASE_ICONS: Record<RollCorrectionState['phase'], IconName> = {
   confirm: 'phone-landscape-outline',
@@ -30,31 +29,25 @@ export function RollCorrectionSheet({ onClose }: RollCorrectionSheetProps) {
     angle: phase === 'stored' ? formatSignedAngle(state.rollOffsetDeg, 1) : '',
     limitDeg: MAXIMUM_LEVEL_TILT_DEG,
   };
+  const isFinished = phase === 'stored' || phase === 'inFlight';
   const startLabel = phase === 'confirm' ? t('trims.rollCorrection.start') : t('common.retry');
+  const nextAction = isFinished
+    ? { label: t('trims.rollCorrection.done'), onPress: onClose }
+    : { label: startLabel, onPress: startMeasurement };
 
   return (
     <Sheet title={t('trims.rollCorrection.label')} onClose={onClose}>
-      <StatusMessage
+      <SheetPrompt
         iconName={PHASE_ICONS[phase]}
         title={t(`trims.rollCorrection.${phase}.title`, values)}
         message={t(`trims.rollCorrection.${phase}.message`, values)}
+        primaryAction={phase === 'measuring' ? undefined : nextAction}
+        secondaryAction={isFinished ? undefined : { label: t('common.cancel'), onPress: onClose }}
       >
         {phase === 'measuring' && (
           <ProgressBar label={t('trims.rollCorrection.label')} progress={state.progress} />
         )}
-      </StatusMessage>
-      {phase === 'stored' || phase === 'inFlight' ? (
-        <PromptButtons
-          primaryAction={{ label: t('trims.rollCorrection.done'), onPress: onClose }}
-        />
-      ) : (
-        <PromptButtons
-          primaryAction={
-            phase === 'measuring' ? undefined : { label: startLabel, onPress: startMeasurement }
-          }
-          secondaryAction={{ label: t('common.cancel'), onPress: onClose }}
-        />
-      )}
+      </SheetPrompt>
     </Sheet>
   );
 }

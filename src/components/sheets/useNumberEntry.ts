@@ -33,8 +33,10 @@ export function useNumberEntry(builders: readonly NumberFieldBuilder[], initialI
     services.haptics.playEffect('warning');
   }
 
+  /** The first key after a refusal replaces the refused text. */
   function appendCharacter(character: string): void {
-    const text = (drafts[activeIndex] + character).slice(0, MAXIMUM_KEYPAD_LENGTH);
+    const previousText = activeIndex === invalidIndex ? '' : drafts[activeIndex];
+    const text = (previousText + character).slice(0, MAXIMUM_KEYPAD_LENGTH);
     setDraft(activeIndex, text);
     if (text.length === fields[activeIndex].digitCount) setActiveIndex(activeIndex + 1);
   }

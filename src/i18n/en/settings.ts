@@ -17,7 +17,7 @@ export const settings = {
     title: 'Altimeter',
     source: 'Altimeter source',
     options: { gps: 'GPS', baro: 'Barometric' },
-    noBarometer: 'No data from a barometer, so altitude comes from GPS.',
+    noBarometer: 'No barometer data, so altitude comes from GPS.',
     setting: 'Altimeter setting',
     qnh: 'QNH',
     unit: 'Pressure unit',
@@ -60,7 +60,8 @@ export const settings = {
       'Tap the centre of the horizon to zero the pitch. Press and hold it for Quick trims.',
     confirm: 'Realign now',
     confirmTitle: 'Realign in flight?',
-    confirmMessage: 'The instruments are hidden for 10 s. Keep the wings level until they return.',
+    confirmMessage:
+      'The instruments are hidden for 10\u00a0s. Keep the wings level until they return.',
   },
   keypad: {
     deleteDigit: 'Delete last digit',
