@@ -1,7 +1,15 @@
-import { COCKPIT_SENSORS, NO_GPS, TURNING_FLIGHT } from './support/flightPlans';
+import {
+  AT_REST,
+  COCKPIT_SENSORS,
+  FLAT_MOUNT,
+  NO_GPS,
+  TURNING_FLIGHT,
+  UPRIGHT_MOUNT,
+} from './support/flightPlans';
 import { SimulatedFlight } from './support/SimulatedFlight';
 
 const STRAIGHT_FLIGHT = { sensorErrors: COCKPIT_SENSORS };
+const RECOVERY_STATUSES = ['failed:realigning', 'degraded:converging', 'valid'];
 
 /** Repeats the last value before `startS` until `endS`. */
 function createFreeze(startS, endS = Infinity) {
@@ -28,12 +36,7 @@ describe.each(['gyro', 'accelerometer'])('a frozen %s', (sensor) => {
   test('realigns when it recovers', () => {
     const faults = { [sensor]: createFreeze(30, 45) };
     const flight = new SimulatedFlight(TURNING_FLIGHT, { faults }).flyUntil(75);
-    expect(flight.getStatuses(44)).toEqual([
-      'failed:frozenSensor',
-      'failed:realigning',
-      'degraded:converging',
-      'valid',
-    ]);
+    expect(flight.getStatuses(44)).toEqual(['failed:frozenSensor', ...RECOVERY_STATUSES]);
     expect(flight.getWorstValidErrorDeg()).toBeLessThan(5);
   });
 });
@@ -44,20 +47,46 @@ test('a stopped accelerometer removes the horizon within 0.6 s', () => {
   expect(flight.getStatuses(20.6)).toEqual(['failed:noAccelerometerData']);
 });
 
-test('a suspension of the app realigns in place', () => {
+describe('a suspension of the app from 30 s to 50 s', () => {
   const outages = ['gyro', 'accelerometer', 'gps'].map((sensor) => ({
     sensor,
     startS: 30,
     endS: 50,
   }));
-  const flight = new SimulatedFlight({ ...TURNING_FLIGHT, outages }).flyUntil(80);
-  expect(flight.getStatuses(31)).toEqual([
-    'failed:noGyroData',
-    'failed:realigning',
-    'degraded:converging',
-    'valid',
-  ]);
-  expect(flight.getWorstValidErrorDeg()).toBeLessThan(5);
+
+  test('ends with a realignment in place', () => {
+    const flight = new SimulatedFlight({ ...TURNING_FLIGHT, outages }).flyUntil(80);
+    expect(flight.getStatuses(31)).toEqual(['failed:noGyroData', ...RECOVERY_STATUSES]);
+    expect(flight.getWorstValidErrorDeg()).toBeLessThan(5);
+  });
+
+  test('may hide a change of mount', () => {
+    const maneuvers = [
+      { durationS: 35 },
+      { durationS: 2, mount: UPRIGHT_MOUNT },
+      { durationS: 60 },
+    ];
+    const flight = new SimulatedFlight({
+      ...STRAIGHT_FLIGHT,
+      mount: FLAT_MOUNT,
+      maneuvers,
+      outages,
+    }).flyUntil(80);
+    expect(flight.getWorstErrorDeg(60)).toBeLessThan(2);
+  });
+
+  test('may hide a take-off, with no GPS to show it', () => {
+    const flight = new SimulatedFlight({
+      initialState: AT_REST,
+      outages: [...outages, ...NO_GPS],
+      maneuvers: [
+        { durationS: 31 },
+        { durationS: 13, speedKt: 90, accelerationG: 0.4 },
+        { durationS: 60, isOnGround: false, rollDeg: 20 },
+      ],
+    }).flyUntil(100);
+    expect(flight.getWorstValidErrorDeg()).toBeLessThan(5);
+  });
 });
 
 test('one corrupt timestamp far in the future does not block the gyro', () => {

@@ -90,6 +90,10 @@ describe('reading a log', () => {
 
   test.each([
     ['CRLF and a byte order mark', `\uFEFF${IMU_LINES.join('\r\n')}\r\n`],
+    [
+      'mixed line ends',
+      `${IMU_LINES.slice(0, 300).join('\r\n')}\r\n${IMU_LINES.slice(300).join('\n')}`,
+    ],
     ['semicolons', IMU_LINES.join('\n').replaceAll(',', ';')],
     ['empty lines', `\n${IMU_LINES.join('\n\n')}\n,,,,,,\n`],
     ['reversed columns', IMU_LINES.map((line) => line.split(',').reverse().join(', ')).join('\n')],

@@ -44,7 +44,10 @@ export class AttitudeEstimator {
     const { gyro } = this.sensors;
     if (!gyro.acceptSample(sample)) return;
     const { intervalS } = gyro;
-    if (intervalS === 0) this.solver.restartLeveling();
+    if (intervalS === 0) {
+      this.solver.flightPhase.forgetGroundEvidence();
+      this.solver.restartLeveling();
+    }
     if (gyro.isSaturated) {
       this.integrator.registerSaturation(intervalS);
       this.degradation.registerSaturation();

@@ -28,6 +28,7 @@ const LEVELING_DURATION_S = 1.5;
 const TYPICAL_AIRSPEED_M_PER_S = 50;
 const MIN_TAKE_OFF_SPEED_M_PER_S = 10;
 const MAX_PARKED_SPEED_M_PER_S = 1;
+const MAX_FORCE_ANGLE_RAD = 15 * RADIANS_PER_DEGREE;
 /** Beyond this, a linear correction is no longer reliable. */
 const MAX_TILT_SIGMA_RAD = 25 * RADIANS_PER_DEGREE;
 
@@ -109,10 +110,6 @@ export class AttitudeSolver {
     return this.deviceMotion.isDisplaced || this.hasMountChanged;
   }
 
-  private isParked(): boolean {
-    return this.groundSpeedMPerS !== null && this.groundSpeedMPerS < MAX_PARKED_SPEED_M_PER_S;
-  }
-
   /** Returns the uncertainty of the aircraft's tilt. The mount yaw adds to it in a bank or climb. */
   getHorizonSigmaRad(mountYawVariance: number): number {
     const tiltCosine = this.flightAxes.transformToNed(this.vector, DOWN)[2];
@@ -146,7 +143,9 @@ export class AttitudeSolver {
     if (levelingAverage.durationS < LEVELING_DURATION_S) return;
 
     const { forceMPerS2, rateRadPerS } = levelingAverage.getMeans(filter.deviceToNed);
-    if (!this.isMountKnown) {
+    if (this.isMountKnown && !this.contradictsMount(forceMPerS2)) {
+      initializer.increaseMountUncertainty();
+    } else {
       mountModel.detectKind(forceMPerS2);
       initializer.resetMountAngles(mountModel.getPitchRad(forceMPerS2));
     }
@@ -158,6 +157,13 @@ export class AttitudeSolver {
     this.isMountKnown = true;
     this.hasMountChanged = false;
     this.isLeveling = false;
+  }
+
+  /** In flight the specific force points close to the aircraft's own vertical. */
+  private contradictsMount(forceDevice: vec3): boolean {
+    const force = this.flightAxes.update().transformFromDevice(this.vector, forceDevice);
+    const angleRad = Math.atan2(Math.hypot(force[0], force[1]), -force[2]);
+    return this.flightPhase.isInFlight && angleRad > MAX_FORCE_ANGLE_RAD;
   }
 
   private enterFlight(): void {
@@ -212,13 +218,13 @@ export class AttitudeSolver {
   }
 
   private updateOnGround(step: InertialStep, isAligning: boolean): void {
-    const { motion } = this;
+    const { groundSpeedMPerS, motion } = this;
+    const isParked = groundSpeedMPerS !== null && groundSpeedMPerS < MAX_PARKED_SPEED_M_PER_S;
     this.magneticAiding.reset();
     if (this.gpsAiding.isActive()) this.gravityAiding.reset();
-    else this.gravityAiding.update(step, motion.accelerometerRmsG, this.isParked());
-    const isStationary =
-      this.groundSpeedMPerS === null ? this.flightPhase.isQuiet() : this.isParked();
-    this.zeroRateAiding.update(step, isStationary, this.isParked());
+    else this.gravityAiding.update(step, motion.accelerometerRmsG, isParked);
+    const isStationary = groundSpeedMPerS === null ? this.flightPhase.isQuiet() : isParked;
+    this.zeroRateAiding.update(step, isStationary, isParked);
 
     if (isAligning) this.mountModel.detectKind(motion.forceMPerS2);
     else if (this.groundMount.detectChange(step.durationS)) this.handleMountChange();

@@ -8,12 +8,12 @@ import {
   AIR_VELOCITY,
   ATTITUDE,
   GPS_LATENCY,
+  GROUND_VELOCITY,
   GYRO_BIAS,
   HEADING,
   MEAN_AIRSPEED,
   MOUNT_PITCH,
   MOUNT_YAW,
-  GROUND_VELOCITY,
 } from './errorState';
 import type { DeferredPriors } from './DeferredPriors';
 import type { NavigationFilter } from './NavigationFilter';
@@ -31,6 +31,7 @@ const REST_VELOCITY_SIGMA_M_PER_S = 0.5;
 const WIND_SIGMA_M_PER_S = 10;
 const AIRSPEED_SIGMA_M_PER_S = 20;
 
+/** The share of an initial standard deviation that is added back when a state is in doubt. */
 const RECOVERY_SIGMA_SHARE = 0.5;
 
 const TYPICAL_GPS_LATENCY_S = 0.6;
@@ -67,6 +68,15 @@ export class FilterInitializer {
     filter.covariance.resetStates(MOUNT_YAW, 1, 0);
     this.deferredPriors.deferMountYaw();
     filter.covariance.resetStates(MOUNT_PITCH, 1, MOUNT_PITCH_SIGMA_RAD);
+  }
+
+  /** The device may have been nudged while no samples arrived. */
+  increaseMountUncertainty(): void {
+    this.filter.covariance.addVariance(
+      MOUNT_PITCH,
+      1,
+      (RECOVERY_SIGMA_SHARE * MOUNT_PITCH_SIGMA_RAD) ** 2,
+    );
   }
 
   /** Sets the tilt from the mean specific force less the centripetal acceleration, ω × v. */

@@ -56,7 +56,6 @@ export class FilterPropagator {
   private readonly row = new SparseRow();
   private readonly deviceToNed: mat3 = new Float64Array(9);
   private readonly accelerationNedMPerS2 = createVector();
-
   private readonly speedChangeNoise: SpeedChangeNoise;
 
   constructor(private readonly filter: NavigationFilter) {
@@ -88,56 +87,75 @@ export class FilterPropagator {
   }
 
   /**
-   * With R the attitude, u the air velocity and g gravity, the errors follow:
-   * altitude' = −(velocity + attitude × u).down
-   * ground velocity' = attitude × specific force − R · accelerometer bias
-   * velocity' = g × attitude − u × (R · gyro bias) − R · accelerometer bias
-   * attitude' = −R · gyro bias
+   * Each error is propagated before those that it depends on. Below, R is the attitude, u the air
+   * velocity, f the specific force and g gravity; a state's name stands for its error.
    */
-  private propagateErrors({ durationS, forceNedMPerS2: force }: InertialStep): void {
-    const { row } = this;
+  private propagateErrors(step: InertialStep): void {
+    const { durationS } = step;
+    mat3.fromQuat(this.deviceToNed, this.filter.deviceToNed);
+    this.propagateAltitudeError(durationS);
+    for (let axis = 0; axis < 2; axis++) this.propagateGroundVelocityError(axis, step);
+    for (let axis = 0; axis < 3; axis++) this.propagateAirVelocityError(axis, durationS);
+    for (let axis = 0; axis < 3; axis++) this.propagateAttitudeError(axis, durationS);
+  }
+
+  /** Rate: the upward component of (air velocity + attitude × u). */
+  private propagateAltitudeError(durationS: number): void {
     const { covariance, airVelocityNedMPerS: velocity } = this.filter;
-    const rotation = mat3.fromQuat(this.deviceToNed, this.filter.deviceToNed);
+    this.row
+      .clear()
+      .addTerm(AIR_VELOCITY + 2, -durationS)
+      .addTerm(ATTITUDE, -velocity[1] * durationS)
+      .addTerm(ATTITUDE + 1, velocity[0] * durationS);
+    covariance.applyTransition(ALTITUDE, this.row);
+  }
 
-    row.clear().addTerm(AIR_VELOCITY + 2, -durationS);
-    row.addTerm(ATTITUDE, -velocity[1] * durationS).addTerm(ATTITUDE + 1, velocity[0] * durationS);
-    covariance.applyTransition(ALTITUDE, row);
+  /** Rate: attitude × f − R · accelerometer bias. */
+  private propagateGroundVelocityError(axis: number, step: InertialStep): void {
+    const { durationS, forceNedMPerS2: force } = step;
+    const next = (axis + 1) % 3;
+    const last = (axis + 2) % 3;
+    this.row
+      .clear()
+      .addTerm(ATTITUDE + next, force[last] * durationS)
+      .addTerm(ATTITUDE + last, -force[next] * durationS);
+    this.addBiasTerms(ACCELEROMETER_BIAS, axis, durationS);
+    this.filter.covariance.applyTransition(GROUND_VELOCITY + axis, this.row);
+  }
 
-    for (let axis = 0; axis < 2; axis++) {
-      const next = (axis + 1) % 3;
-      const last = (axis + 2) % 3;
-      row
-        .clear()
-        .addTerm(ATTITUDE + next, force[last] * durationS)
-        .addTerm(ATTITUDE + last, -force[next] * durationS);
-      for (let deviceAxis = 0; deviceAxis < 3; deviceAxis++) {
-        row.addTerm(ACCELEROMETER_BIAS + deviceAxis, -rotation[3 * deviceAxis + axis] * durationS);
-      }
-      covariance.applyTransition(GROUND_VELOCITY + axis, row);
+  /** Rate: g × attitude − u × (R · gyro bias) − R · accelerometer bias. */
+  private propagateAirVelocityError(axis: number, durationS: number): void {
+    const { deviceToNed, row } = this;
+    const { covariance, airVelocityNedMPerS: velocity } = this.filter;
+    const next = (axis + 1) % 3;
+    const last = (axis + 2) % 3;
+    row.clear();
+    if (axis === 0) row.addTerm(ATTITUDE + 1, -STANDARD_GRAVITY_M_PER_S2 * durationS);
+    if (axis === 1) row.addTerm(ATTITUDE, STANDARD_GRAVITY_M_PER_S2 * durationS);
+    for (let deviceAxis = 0; deviceAxis < 3; deviceAxis++) {
+      const column = 3 * deviceAxis;
+      const crossProduct =
+        velocity[next] * deviceToNed[column + last] - velocity[last] * deviceToNed[column + next];
+      row.addTerm(GYRO_BIAS + deviceAxis, -crossProduct * durationS);
     }
+    this.addBiasTerms(ACCELEROMETER_BIAS, axis, durationS);
+    covariance.applyTransition(AIR_VELOCITY + axis, row);
+  }
 
-    for (let axis = 0; axis < 3; axis++) {
-      const next = (axis + 1) % 3;
-      const last = (axis + 2) % 3;
-      row.clear();
-      if (axis === 0) row.addTerm(ATTITUDE + 1, -STANDARD_GRAVITY_M_PER_S2 * durationS);
-      if (axis === 1) row.addTerm(ATTITUDE, STANDARD_GRAVITY_M_PER_S2 * durationS);
-      for (let deviceAxis = 0; deviceAxis < 3; deviceAxis++) {
-        const column = 3 * deviceAxis;
-        const crossProduct =
-          velocity[next] * rotation[column + last] - velocity[last] * rotation[column + next];
-        row.addTerm(GYRO_BIAS + deviceAxis, -crossProduct * durationS);
-        row.addTerm(ACCELEROMETER_BIAS + deviceAxis, -rotation[column + axis] * durationS);
-      }
-      covariance.applyTransition(AIR_VELOCITY + axis, row);
-    }
+  /** Rate: −R · gyro bias. */
+  private propagateAttitudeError(axis: number, durationS: number): void {
+    this.row.clear();
+    this.addBiasTerms(GYRO_BIAS, axis, durationS);
+    this.filter.covariance.applyTransition(ATTITUDE + axis, this.row);
+  }
 
-    for (let axis = 0; axis < 3; axis++) {
-      row.clear();
-      for (let deviceAxis = 0; deviceAxis < 3; deviceAxis++) {
-        row.addTerm(GYRO_BIAS + deviceAxis, -rotation[3 * deviceAxis + axis] * durationS);
-      }
-      covariance.applyTransition(ATTITUDE + axis, row);
+  /** Adds the `nedAxis` component of −R · bias · `durationS` to `row`. */
+  private addBiasTerms(biasIndex: number, nedAxis: number, durationS: number): void {
+    for (let deviceAxis = 0; deviceAxis < 3; deviceAxis++) {
+      this.row.addTerm(
+        biasIndex + deviceAxis,
+        -this.deviceToNed[3 * deviceAxis + nedAxis] * durationS,
+      );
     }
   }
 

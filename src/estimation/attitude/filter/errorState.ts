@@ -2,8 +2,9 @@
  * Indices into the error state and its covariance. A vector takes consecutive indices.
  *
  * With the attitude error `a`, true attitude = exp(a) · estimate and true air velocity =
- * exp(a) · estimate + velocity error. In this right-invariant form a heading error changes no other
- * error, so the filter cannot wrongly learn its heading while it has no GPS.
+ * exp(a) · estimate + velocity error. In this right-invariant form the airflow measurements do not
+ * depend on the heading, so the filter cannot wrongly learn it from them. All other errors are
+ * plain differences: true value − estimate.
  */
 export const ATTITUDE = 0; // rad, about north, east and down
 export const HEADING = 2;

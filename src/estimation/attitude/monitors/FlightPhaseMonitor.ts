@@ -68,6 +68,12 @@ export class FlightPhaseMonitor {
     this.isInFlight = this.isConfirmedByGps || this.groundEvidenceAgeS > GROUND_EVIDENCE_TIMEOUT_S;
   }
 
+  /** The aircraft may have taken off while no samples arrived. */
+  forgetGroundEvidence(): void {
+    this.groundEvidenceAgeS = Infinity;
+    this.quietTimer.reset();
+  }
+
   /** Neither vibration, nor a changing load, nor a turn: a table or a steady hand. */
   isQuiet(): boolean {
     const { motion } = this;
