@@ -55,6 +55,7 @@ test('a recorded flight shows what the panel showed when it is scrubbed', async 
   await expectDigitsNear(replay, endDigits);
   await dragPlotsToEdge(page, 'left');
   await expectDigitsNear(replay, startDigits);
+  await expect(replay.getByLabel('Recorded time')).toHaveValue(/^17:4\d:\d\d UTC$/);
 });
 
 test('playback continues from a tap on the timeline', async ({ page }) => {

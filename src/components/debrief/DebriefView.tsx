@@ -16,6 +16,8 @@ import { TrackCard } from './TrackCard';
 const DASHBOARD_MINIMUM_SIZE = { width: 700, height: 600 };
 const TAB_NAMES = ['summary', 'plots', 'track'] as const;
 
+type TabName = (typeof TAB_NAMES)[number];
+
 export interface DebriefViewProps {
   recording: Recording;
   debrief: Debrief;
@@ -27,15 +29,25 @@ interface LayoutProps extends Omit<DebriefViewProps, 'isCovered'> {
   replay: ReplayController;
 }
 
+interface TabbedLayoutProps extends LayoutProps {
+  tabName: TabName;
+  onSelectTab: (tabName: TabName) => void;
+}
+
 export function DebriefView({ recording, debrief, isCovered }: DebriefViewProps) {
   const replay = useReplay(debrief.log);
+  const [tabName, setTabName] = useState<TabName>('summary');
   useEffect(() => {
     if (isCovered) replay.pause();
   }, [isCovered, replay]);
   const { width, height } = useWindowDimensions();
   const isLarge = width >= DASHBOARD_MINIMUM_SIZE.width && height >= DASHBOARD_MINIMUM_SIZE.height;
-  const Layout = isLarge ? DashboardLayout : TabbedLayout;
-  return <Layout recording={recording} debrief={debrief} replay={replay} />;
+  const layoutProps = { recording, debrief, replay };
+  return isLarge ? (
+    <DashboardLayout {...layoutProps} />
+  ) : (
+    <TabbedLayout {...layoutProps} tabName={tabName} onSelectTab={setTabName} />
+  );
 }
 
 function DashboardLayout({ recording, debrief, replay }: LayoutProps) {
@@ -59,10 +71,9 @@ function DashboardLayout({ recording, debrief, replay }: LayoutProps) {
 }
 
 /** The replay stays in view, beside or above one card at a time. */
-function TabbedLayout({ recording, debrief, replay }: LayoutProps) {
+function TabbedLayout({ recording, debrief, replay, tabName, onSelectTab }: TabbedLayoutProps) {
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
-  const [tabName, setTabName] = useState<(typeof TAB_NAMES)[number]>('summary');
   const isLandscape = width > height;
   return (
     <View style={[styles.tabbed, isLandscape && styles.row]}>
@@ -75,7 +86,7 @@ function TabbedLayout({ recording, debrief, replay }: LayoutProps) {
           label={t('debrief.views.label')}
           options={TAB_NAMES.map((name) => ({ value: name, label: t(`debrief.views.${name}`) }))}
           selectedValue={tabName}
-          onSelect={setTabName}
+          onSelect={onSelectTab}
         />
         {tabName === 'summary' && (
           <ScrollView contentContainerStyle={styles.growing}>

@@ -1,4 +1,3 @@
-import { utc } from '@date-fns/utc';
 import { format } from 'date-fns/format';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -23,12 +22,10 @@ export function ReplayHeader({ replay, startedAt }: ReplayHeaderProps) {
   const clockMode = useSettings((settings) => settings.clockMode);
   const startTimeMs = Date.parse(startedAt);
   const timeText = useReplayValue(replay, ({ positionMs }) => {
-    const time = format(
-      startTimeMs + positionMs,
-      'HH:mm:ss',
-      clockMode === 'utc' ? { in: utc } : {},
-    );
-    return clockMode === 'utc' ? t('recordings.utcTime', { time }) : time;
+    const date = new Date(startTimeMs + positionMs);
+    return clockMode === 'utc'
+      ? t('recordings.utcTime', { time: date.toISOString().slice(11, 19) })
+      : format(date, 'HH:mm:ss');
   });
   const { isDegraded, isGpsLost, audioStatus } = useReplayState(replay, (state) => ({
     isDegraded: state.frame.status.attitude === 'degraded',

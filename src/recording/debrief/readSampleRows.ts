@@ -5,7 +5,7 @@ import { DataFileError } from './DataFileError';
 import { SampleRowParser } from './SampleRowParser';
 import { finishChunk, type TaskOptions } from './task';
 
-export const MAXIMUM_FILE_SIZE_BYTES = 100e6;
+const MAXIMUM_FILE_SIZE_BYTES = 100e6;
 /** About 400 rows, which take a few milliseconds. */
 const CHUNK_SIZE_BYTES = 32_768;
 
