@@ -53,6 +53,17 @@ test('a hardware keyboard enters the altimeter setting', async ({ page }) => {
   await expect(page.getByText('30.12 inHg')).toBeVisible();
 });
 
+test('a neutral trim has its thumb in the middle of the slider', async ({ page }) => {
+  await openPanel(page, { scenario: 'parked' });
+  await openQuickTrims(page);
+  const slider = page.getByRole('slider', { name: 'Pitch zero' });
+
+  const track = await slider.boundingBox();
+  const thumb = await slider.locator('> *').nth(1).boundingBox();
+
+  expect(thumb.x + thumb.width / 2).toBeCloseTo(track.x + track.width / 2, 0);
+});
+
 test('dragging the pitch slider to its end trims by 10°', async ({ page }) => {
   await openPanel(page, { scenario: 'parked' });
   await openQuickTrims(page);

@@ -18,8 +18,10 @@ async function readSettledAttitude() {
   return readAttitude();
 }
 
-function dragSlider(label, value) {
-  fireEvent(screen.getByLabelText(label), 'valueChange', value);
+function dragSlider(label, distanceFromCenterDeg) {
+  const slider = screen.getByLabelText(label);
+  const centerDeg = (slider.props.minimumValue + slider.props.maximumValue) / 2;
+  fireEvent(slider, 'valueChange', centerDeg + distanceFromCenterDeg);
 }
 
 async function correctRoll() {

@@ -8,7 +8,7 @@ import type { NumberField } from './numberFields';
 
 const MAXIMUM_TEXT_LENGTH = 16;
 /** The digits are already large, and a taller field would push keys out of a small window. */
-const FIELD_FONT_SCALE = 1.15;
+const FIELD_FONT_SCALE = 1.1;
 
 export interface NumberInputProps {
   field: NumberField;

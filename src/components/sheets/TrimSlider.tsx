@@ -32,6 +32,7 @@ export function TrimSlider({
   const { t } = useTranslation();
   const palette = usePalette();
   const { haptics } = useServices();
+  const valueText = formatSignedAngle(valueDeg, stepDeg < 1 ? 1 : 0);
 
   const applyStep = (direction: StepDirection) => {
     haptics.playEffect('selection');
@@ -47,7 +48,7 @@ export function TrimSlider({
             <AppText variant="caption" color="textSecondary">{`  ${detail}`}</AppText>
           )}
         </AppText>
-        <AppText variant="number">{formatSignedAngle(valueDeg, stepDeg < 1 ? 1 : 0)}</AppText>
+        <AppText variant="number">{valueText}</AppText>
       </View>
       <View style={styles.row}>
         <IconButton
@@ -57,11 +58,13 @@ export function TrimSlider({
         />
         <Slider
           accessibilityLabel={label}
-          value={valueDeg}
-          minimumValue={rangeDeg.minimum}
-          maximumValue={rangeDeg.maximum}
+          aria-valuetext={valueText}
+          // The library treats a value of 0 as unset, so its scale starts at 0 at the left end.
+          value={valueDeg - rangeDeg.minimum}
+          minimumValue={0}
+          maximumValue={rangeDeg.maximum - rangeDeg.minimum}
           step={stepDeg}
-          onValueChange={onChange}
+          onValueChange={(positionDeg) => onChange(positionDeg + rangeDeg.minimum)}
           // Both halves have one colour, because the neutral value is in the middle.
           minimumTrackTintColor={palette.textSecondary}
           maximumTrackTintColor={palette.textSecondary}

@@ -7,7 +7,7 @@ export const settings = {
     directionRange: 'Enter a direction from 000 to 360°.',
     speed: 'Speed',
     speedRange: 'Enter a speed from 0 to {{maximum}} {{unit}}.',
-    hint: 'Type the direction, then the speed.',
+    hint: 'Type direction, then speed.',
     calm: 'Calm',
     calmSet: 'Wind set to calm',
     airspeedNote:
@@ -25,7 +25,7 @@ export const settings = {
     hint: {
       hpa: 'Type it as 1013.',
       inhg: 'Type it as 29.92 or 2992.',
-      gps: 'Not in use: altitude comes from GPS.',
+      gps: 'Not used for GPS altitude.',
     },
     standard: 'STD',
     standardSet: 'Standard pressure set',
