@@ -4,8 +4,8 @@ import { encodeAirportRow, type AirportRowFields } from '../../src/airports/airp
 import type { AirportTableData } from '../../src/airports/AirportTable';
 import { encodeBase64 } from '../../src/utils/base64';
 
-/** Small leaves suit queries for a few neighbours. */
-const INDEX_NODE_SIZE = 8;
+/** A shallow tree bounds the search far from any airport, where it visits many nodes. */
+const INDEX_NODE_SIZE = 64;
 
 export function buildTableData(airports: readonly AirportRowFields[]): AirportTableData {
   const sortedAirports = [...airports].sort(compareByImportance);
