@@ -100,6 +100,15 @@ describe('later launch', () => {
 
     expect(screen.getByRole('button', { name: 'I understand' })).toBeOnTheScreen();
   });
+
+  it('shows the disclaimer after a failed read of the calibration alone', async () => {
+    const services = createFakeServices(SCENARIOS.parked);
+    services.keyValueStorage.items.set('levelwing.calibration', '{"state":');
+
+    await renderApp({ services, settings: { disclaimerAccepted: true } });
+
+    expect(screen.getByRole('button', { name: 'I understand' })).toBeOnTheScreen();
+  });
 });
 
 describe('alignment', () => {

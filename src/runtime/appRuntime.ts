@@ -20,6 +20,10 @@ export function createAppRuntime(services: AppServices) {
 
     async loadStoredState(): Promise<void> {
       await Promise.all([core.settingsStore.load(), core.calibrationStore.load()]);
+      // A failed read of the settings has the same effect through their defaults.
+      if (core.settingsStore.isLoaded() && !core.calibrationStore.isLoaded()) {
+        core.settingsStore.setState({ disclaimerAccepted: false });
+      }
     },
 
     /** Starts the background work. Call it after `loadStoredState` and the first render. */

@@ -9,6 +9,8 @@ const WRITE_DEBOUNCE_MS = 500;
 export interface PersistedStore<State> extends StoreApi<State> {
   /** Reads the stored state. After a failed read the defaults remain. */
   load(): Promise<void>;
+  /** False before `load` has finished, and after a failed read. */
+  isLoaded(): boolean;
   /** Changes the state at once, and writes it when the calls pause. For slider drags. */
   setStateDebounced(changes: Partial<State>): void;
 }
@@ -59,7 +61,12 @@ export function createPersistedStore<State>(
     writeTimer = setTimeout(() => store.setState({}), WRITE_DEBOUNCE_MS);
   }
 
-  return { ...store, load: async () => store.persist.rehydrate(), setStateDebounced };
+  return {
+    ...store,
+    load: async () => store.persist.rehydrate(),
+    isLoaded: store.persist.hasHydrated,
+    setStateDebounced,
+  };
 }
 
 export function createRangeSchema({ minimum, maximum }: NumberRange): z.ZodNumber {
