@@ -42,7 +42,9 @@ async function freezeProgress(page) {
     const { setTimeout } = window;
     window.setTimeout = (callback, delayMs) => {
       const percentage = document.querySelector('[role=progressbar]')?.ariaValueNow;
-      return delayMs === 0 && percentage > 30 ? 0 : setTimeout(callback, delayMs);
+      // A yield's callback is a promise's own resolve function.
+      const isYield = delayMs === 0 && String(callback).includes('[native code]');
+      return isYield && percentage > 30 ? 0 : setTimeout(callback, delayMs);
     };
   });
 }

@@ -14,6 +14,9 @@ import { formatDuration } from '../recordings/recordingText';
 import { Touchable } from '../Touchable';
 import { formatDistance, formatQuantity } from './debriefText';
 
+/** The figures are large already, and must stay on one line with their unit. */
+const MAXIMUM_VALUE_FONT_SCALE = 1.1;
+
 export interface SummaryCardProps {
   recording: Recording;
   debrief: Debrief;
@@ -98,7 +101,11 @@ function Figure({
         {name}
       </AppText>
       <View style={styles.valueLine}>
-        <AppText variant="number" style={styles.value}>
+        <AppText
+          variant="number"
+          maxFontSizeMultiplier={MAXIMUM_VALUE_FONT_SCALE}
+          style={styles.value}
+        >
           {value}
         </AppText>
         {isSeekable && <Icon name="play-circle-outline" size={17} color="textSecondary" />}
@@ -117,7 +124,7 @@ const styles = StyleSheet.create({
     gap: 4,
   },
   grid: { flexGrow: 1, flexDirection: 'row', flexWrap: 'wrap', alignContent: 'space-evenly' },
-  cell: { justifyContent: 'center', paddingVertical: 4, paddingRight: 6 },
+  cell: { paddingVertical: 4, paddingRight: 6 },
   valueLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   value: { flexShrink: 1, fontSize: 23 },
 });
