@@ -52,6 +52,14 @@ describe('attitude failure', () => {
   });
 });
 
+test('a moved device shows neither slip nor G load', async () => {
+  await renderPanel({ scenario: 'deviceMoved' });
+  await advanceTime(11.5);
+
+  expect(isDrawn(getPanelElements('slip-ball')[0])).toBe(false);
+  expect(readDigits('current-load')).toBe('---');
+});
+
 describe('watchdog', () => {
   test('it blanks every instrument 0.5 s after the last snapshot', async () => {
     blockSnapshots(await renderPanel({ scenario: 'track360' }));

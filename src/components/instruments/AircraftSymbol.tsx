@@ -5,7 +5,7 @@ import type { InstrumentLayout } from './instrumentLayout';
 import { buildCenteredStyle } from './instrumentStyles';
 
 const HEIGHT = 36;
-/** Outside the pitch ladder's labels, so that a wing never covers one. */
+/** Outside the pitch ladder's labels, so that the wings cover none at moderate bank. */
 const WING_ROOT_OFFSET = 60;
 const THICKNESS = 7;
 

@@ -68,6 +68,8 @@ export class ReadingsSmoother {
 
     const speedMPerS = follow('speed', speed.speedMPerS, speed.accelerationMPerS2);
     const headingDeg = follow('heading', heading.headingDeg, attitude.turnRateDegPerS);
+    // A device that has moved measures load along axes that are no longer the aircraft's.
+    const areAxesKnown = attitude.reason !== 'deviceMoved';
     return {
       rollDeg: attitude.rollDeg,
       pitchDeg: attitude.pitchDeg,
@@ -77,8 +79,8 @@ export class ReadingsSmoother {
       verticalSpeedMPerS: follow('verticalSpeed', altitude.verticalSpeedMPerS),
       headingDeg: headingDeg === null ? null : wrapDegrees360(headingDeg),
       turnRateDegPerS: attitude.turnRateDegPerS,
-      slipG: load.slipG,
-      gLoad: follow('gLoad', load.gLoad),
+      slipG: areAxesKnown ? load.slipG : null,
+      gLoad: follow('gLoad', areAxesKnown ? load.gLoad : null),
     };
   }
 
