@@ -45,7 +45,7 @@ export function scaleText(page, fontScale) {
       .filter((rule) => rule.style?.userSelect === 'none')
       .map((rule) => rule.selectorText)
       .join();
-    for (const text of document.querySelectorAll(`[dir=auto]:not(${fixedTextSelector})`)) {
+    for (const text of document.querySelectorAll(`div[dir=auto]:not(${fixedTextSelector}), h1`)) {
       const { fontSize, lineHeight } = getComputedStyle(text);
       text.style.fontSize = `${parseFloat(fontSize) * scale}px`;
       if (lineHeight !== 'normal') text.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;
