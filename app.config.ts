@@ -1,5 +1,11 @@
 import type { ExpoConfig } from 'expo/config';
-import { AndroidConfig, withDangerousMod, type ConfigPlugin } from 'expo/config-plugins';
+import {
+  AndroidConfig,
+  CodeGenerator,
+  withDangerousMod,
+  withMainActivity,
+  type ConfigPlugin,
+} from 'expo/config-plugins';
 import path from 'node:path';
 import { version } from './package.json';
 
@@ -46,6 +52,35 @@ const withOfflineAndroidRelease: ConfigPlugin = (config) =>
       return modConfig;
     },
   ]);
+
+const PAUSE_OVERRIDES_KOTLIN = `  override fun onPause() {
+    findViewById<android.view.View>(android.R.id.content).alpha = 0f
+    super.onPause()
+  }
+
+  override fun onResume() {
+    super.onResume()
+    findViewById<android.view.View>(android.R.id.content).alpha = 1f
+  }`;
+
+/**
+ * Hides the content of a paused Android activity, which stays visible under a system dialog and,
+ * before Android 10, in split screen. A pause stops the sensors, Reanimated's frame callbacks and
+ * Fabric's mounting, so neither the watchdog nor a render could remove the frozen horizon.
+ */
+const withHiddenPausedActivity: ConfigPlugin = (config) =>
+  withMainActivity(config, (modConfig) => {
+    // It throws if `anchor` matches no line.
+    modConfig.modResults.contents = CodeGenerator.mergeContents({
+      src: modConfig.modResults.contents,
+      newSrc: PAUSE_OVERRIDES_KOTLIN,
+      tag: 'hidden-paused-activity',
+      anchor: /^class MainActivity\b.*\{/,
+      offset: 1,
+      comment: '  //',
+    }).contents;
+    return modConfig;
+  });
 
 const config: ExpoConfig = {
   name: 'Levelwing',
@@ -106,4 +141,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default withOfflineAndroidRelease(config);
+export default withHiddenPausedActivity(withOfflineAndroidRelease(config));

@@ -113,6 +113,15 @@ describe('Android', () => {
     }
   });
 
+  test('a paused activity hides its content', async () => {
+    const contents = 'class MainActivity : ReactActivity() {\n}';
+    const { modResults } = await appConfig.mods.android.mainActivity({
+      modRequest: {},
+      modResults: { language: 'kt', contents },
+    });
+    expect(modResults.contents).toMatch(/fun onPause\(\) \{[^}]*alpha = 0f/);
+  });
+
   test('backup is off', () => {
     expect(manifest.application[0].$['android:allowBackup']).toBe('false');
   });
