@@ -79,6 +79,8 @@ export class FlightSession {
       y,
       z,
     });
+    const convertMagnetometerTimestamp = clock.createAuxiliaryConverter();
+    const convertBarometerTimestamp = clock.createAuxiliaryConverter();
     return this.services.sensors.subscribe({
       onGyroSample: (sample) => {
         this.pipeline.addGyroSample(convertSample(sample));
@@ -89,10 +91,17 @@ export class FlightSession {
         const gLoad = this.pipeline.addAccelerometerSample(sample);
         if (gLoad !== null) this.gLoadChannel.emit({ timestampS: sample.timestampS, gLoad });
       },
-      onMagnetometerSample: (sample) => this.pipeline.addMagnetometerSample(convertSample(sample)),
+      onMagnetometerSample: ({ timestampS, x, y, z }) => {
+        this.pipeline.addMagnetometerSample({
+          timestampS: convertMagnetometerTimestamp(timestampS),
+          x,
+          y,
+          z,
+        });
+      },
       onBarometerSample: ({ timestampS, pressureHpa }) => {
         this.pipeline.addBarometerSample({
-          timestampS: clock.convertTimestamp(timestampS),
+          timestampS: convertBarometerTimestamp(timestampS),
           pressureHpa,
         });
       },
