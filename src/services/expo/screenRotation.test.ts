@@ -6,6 +6,7 @@ import {
 import { Accelerometer, DeviceMotion } from 'expo-sensors';
 import { Dimensions, Platform } from 'react-native';
 import { createMockEmitter } from '../../../test/support/createMockEmitter';
+import { spyOnAppState } from '../../../test/support/spyOnAppState';
 import { yieldToEventLoop } from '../../utils/yieldToEventLoop';
 import { subscribeToRotation } from './screenRotation';
 
@@ -83,6 +84,24 @@ describe('iOS', () => {
       expect(rotationsDeg).toEqual(expected);
     },
   );
+
+  test('gravity gives the rotation after a turn that is reported as UNKNOWN', async () => {
+    const rotationsDeg = await subscribeOn('ios', Orientation.LANDSCAPE_RIGHT);
+    Dimensions.set({ window: PORTRAIT_SCREEN, screen: PORTRAIT_SCREEN });
+    orientationChanges.emit({ orientationInfo: { orientation: Orientation.UNKNOWN } });
+    Accelerometer.emit({ x: 0, y: -0.4 });
+    expect(rotationsDeg).toEqual([90, 0]);
+  });
+
+  test('a turn in the background is reported on return', async () => {
+    const setAppState = spyOnAppState();
+    const rotationsDeg = await subscribeOn('ios', Orientation.LANDSCAPE_RIGHT);
+    setAppState('background');
+    getOrientationAsync.mockResolvedValue(Orientation.PORTRAIT_UP);
+    setAppState('active');
+    await yieldToEventLoop();
+    expect(rotationsDeg).toEqual([90, 0]);
+  });
 
   test('gravity never overrides a known rotation', async () => {
     Dimensions.set({ window: LANDSCAPE_SCREEN, screen: LANDSCAPE_SCREEN });

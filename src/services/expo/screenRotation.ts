@@ -4,12 +4,13 @@ import {
   Orientation,
 } from 'expo-screen-orientation';
 import { Accelerometer, DeviceMotion, DeviceMotionOrientation } from 'expo-sensors';
-import { Dimensions, Platform } from 'react-native';
+import { AppState, Dimensions, Platform } from 'react-native';
 import type { ScreenRotationDeg } from '../../estimation/samples';
 import type { Unsubscribe } from '../../utils/EventChannel';
 import { warnOnRejection } from './warnOnRejection';
 
-const ANDROID_POLL_INTERVAL_MS = 500;
+/** The horizon is drawn for the previous rotation until the next report. */
+const ANDROID_POLL_INTERVAL_MS = 100;
 /** The gravity along the screen's vertical axis at 15° from flat. */
 const MINIMUM_UPRIGHT_GRAVITY_G = 0.26;
 
@@ -54,29 +55,49 @@ function subscribeToAndroidRotation(listener: RotationListener): Unsubscribe {
   return () => subscription.remove();
 }
 
-/** iOS can report `UNKNOWN` until the first rotation. Gravity then gives the initial value. */
+/**
+ * expo-screen-orientation sends no event in the background, so it is queried on each return. It
+ * reports `UNKNOWN` at launch and after a turn near flat; gravity then gives the rotation.
+ */
 function subscribeToIosRotation(listener: RotationListener): Unsubscribe {
   let isSubscribed = true;
-  const reportRotation = (rotationDeg: ScreenRotationDeg | null) => {
-    if (rotationDeg === null || !isSubscribed) return;
-    gravitySubscription.remove();
+  let gravitySubscription: { remove(): void } | null = null;
+
+  function stopInference() {
+    gravitySubscription?.remove();
+    gravitySubscription = null;
+  }
+
+  function reportRotation(rotationDeg: ScreenRotationDeg | null) {
+    if (!isSubscribed) return;
+    if (rotationDeg === null) {
+      gravitySubscription ??= Accelerometer.addListener(({ x, y }) =>
+        reportRotation(inferIosRotation(x, y)),
+      );
+      return;
+    }
+    stopInference();
     listener(rotationDeg);
-  };
+  }
+
   const reportOrientation = (orientation: Orientation) =>
     reportRotation(IOS_ROTATIONS[orientation]);
+  const queryOrientation = () =>
+    void warnOnRejection('Orientation query', getOrientationAsync().then(reportOrientation));
 
-  const gravitySubscription = Accelerometer.addListener(({ x, y }) =>
-    reportRotation(inferIosRotation(x, y)),
-  );
   const orientationSubscription = addOrientationChangeListener(({ orientationInfo }) =>
     reportOrientation(orientationInfo.orientation),
   );
-  void warnOnRejection('Orientation query', getOrientationAsync().then(reportOrientation));
+  const appStateSubscription = AppState.addEventListener('change', (appState) => {
+    if (appState === 'active') queryOrientation();
+  });
+  queryOrientation();
 
   return () => {
     isSubscribed = false;
-    gravitySubscription.remove();
+    stopInference();
     orientationSubscription.remove();
+    appStateSubscription.remove();
   };
 }
 
