@@ -41,6 +41,24 @@ test('the pitch ladder shows at least 15° on each side', () => {
   );
 });
 
+test('a frame of any size gives positive dimensions', () => {
+  const frames = fc.record({
+    width: fc.integer({ min: -100, max: 700 }),
+    height: fc.integer({ min: 0, max: 400 }),
+    headerHeight: fc.constantFrom(0, 53, 80),
+  });
+  const property = fc.property(frames.map(computeInstrumentLayout), (layout) =>
+    [
+      layout.scale,
+      layout.pointsPerPitchDeg,
+      layout.aircraftHalfSpan,
+      ...RECT_NAMES.flatMap((name) => [layout[name].width, layout[name].height]),
+    ].every((dimension) => dimension > 0),
+  );
+
+  fc.assert(property, SEED);
+});
+
 test('every instrument stays inside the safe area', () => {
   const insets = { top: 0, right: 59, bottom: 21, left: 59 };
   const layout = computeInstrumentLayout({ width: 852, height: 393, insets, headerHeight: 53 });

@@ -42,6 +42,11 @@ export interface InstrumentLayout {
 
 const NO_INSETS: EdgeInsets = { top: 0, right: 0, bottom: 0, left: 0 };
 const COMPACT_WIDTH_LIMIT = 580;
+/**
+ * A smaller frame, such as a pop-up window beside a sheet, crops the instruments. Android throws
+ * on a font size that is not positive, and on NaN in an SVG path.
+ */
+const MINIMUM_SIZE = 140;
 /** Frame sizes at which `scale` is 1. */
 const REFERENCE_SIZE = { width: 667, compactWidth: 450, height: 375 };
 /** The share of a larger frame's extra size that goes to text and tapes, not to the horizon. */
@@ -67,7 +72,9 @@ export function getBottom({ top, height }: Rect): number {
 }
 
 export function computeInstrumentLayout(frame: InstrumentFrame): InstrumentLayout {
-  const { width, height, insets = NO_INSETS, headerHeight = 0 } = frame;
+  const { insets = NO_INSETS, headerHeight = 0 } = frame;
+  const width = Math.max(frame.width, insets.left + insets.right + MINIMUM_SIZE);
+  const height = Math.max(frame.height, insets.top + insets.bottom + headerHeight + MINIMUM_SIZE);
   const isCompact = isCompactFrame(frame);
   const safeWidth = width - insets.left - insets.right;
   const safeHeight = height - insets.top - insets.bottom;
