@@ -27,8 +27,9 @@ function offerRotationInFlight({ flightSession, services, toastStore }: CoreRunt
   const { display } = services;
   let hasDeviceMoved = false;
   return flightSession.stateStore.subscribe(({ attitude }) => {
-    hasDeviceMoved ||= attitude.reason === 'deviceMoved';
-    if (!hasDeviceMoved || attitude.rollDeg === null) return;
+    const isMoving = attitude.reason === 'deviceMoved' || attitude.reason === 'abruptMotion';
+    hasDeviceMoved ||= isMoving;
+    if (!hasDeviceMoved || isMoving || attitude.rollDeg === null) return;
     hasDeviceMoved = false;
     if (display.isTablet || !attitude.isInFlight || !isInverted(attitude)) return;
     toastStore.getState().showToast({
