@@ -8,7 +8,7 @@ import { PALETTES } from '../src/theme/palettes';
 import { createFakeServices } from './fakes/createFakeServices';
 import { parseLaunchOptions, type LaunchOptions } from './launchOptions';
 import { ScenarioMenu } from './ScenarioMenu';
-import { SCENARIOS, type ScenarioName } from './scenarios';
+import type { ScenarioName } from './scenarios';
 
 declare global {
   /** The running app's fakes, for the debugger's console and the browser benchmarks. */
@@ -58,7 +58,7 @@ interface SimulatedAppProps {
 
 function SimulatedApp({ scenarioName }: SimulatedAppProps) {
   const [services] = useState(() => ({
-    ...createFakeServices(SCENARIOS[scenarioName]),
+    ...createFakeServices(scenarioName),
     // Settings survive a reload.
     keyValueStorage: AsyncStorage,
   }));

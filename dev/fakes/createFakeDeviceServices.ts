@@ -1,5 +1,5 @@
 import type { BatteryState, DeviceServices } from '../../src/services/deviceServices';
-import { SCENARIOS, type Scenario, type ScenarioName } from '../scenarios';
+import type { Scenario } from '../scenarios';
 import type { FlightSimulator } from '../simulator/FlightSimulator';
 import { FakeBatterySource } from './FakeBatterySource';
 import { FakeDisplayService } from './FakeDisplayService';
@@ -24,11 +24,9 @@ export interface FakeDeviceServices extends DeviceServices {
 }
 
 export function createFakeDeviceServices(
-  scenarioOrName: Scenario | ScenarioName = 'default',
+  scenario: Scenario,
   getIsTablet = () => false,
 ): FakeDeviceServices {
-  const scenario: Scenario =
-    typeof scenarioOrName === 'string' ? SCENARIOS[scenarioOrName] : scenarioOrName;
   const system = new FakeSystemService();
   const sensors = new FakeSensorSource(scenario.flight, system);
   const { simulator } = sensors;

@@ -1,9 +1,9 @@
 import { Dimensions } from 'react-native';
-import type { Scenario } from '../scenarios';
+import { SCENARIOS, type Scenario, type ScenarioName } from '../scenarios';
 import { createFakeDeviceServices } from './createFakeDeviceServices';
 import { createFakeMapServices } from './createFakeMapServices';
-import { createFakePlaybackServices } from './createFakePlaybackServices';
 import { createFakeRecordingServices } from './createFakeRecordingServices';
+import { FakeAudioPlayer } from './FakeAudioPlayer';
 
 const MINIMUM_TABLET_HEIGHT = 600;
 
@@ -13,11 +13,12 @@ function isTabletWindow(): boolean {
 }
 
 /** A stand-in for every `AppServices` member, with the controls that tests use. */
-export function createFakeServices(scenario: Scenario) {
+export function createFakeServices(scenarioOrName: Scenario | ScenarioName) {
+  const scenario = typeof scenarioOrName === 'string' ? SCENARIOS[scenarioOrName] : scenarioOrName;
   return {
     ...createFakeDeviceServices(scenario, isTabletWindow),
     ...createFakeMapServices(scenario),
     ...createFakeRecordingServices(scenario),
-    ...createFakePlaybackServices(),
+    audioPlayer: new FakeAudioPlayer(),
   };
 }

@@ -40,9 +40,12 @@ export interface SyntheticRecording {
 }
 
 /** Writes a recording from formulas. It is far quicker than a simulated flight, and exact. */
-export function writeSyntheticRecording(files: FileStorage, spec: SyntheticRecording): Recording {
-  const { name = 'Local flight', startedAt = '2027-01-09T17:42:00.000Z' } = spec;
-  const { durationS, stopReason = 'user', changeRow = () => ({}) } = spec;
+export function writeSyntheticRecording(
+  files: FileStorage,
+  definition: SyntheticRecording,
+): Recording {
+  const { name = 'Local flight', startedAt = '2027-01-09T17:42:00.000Z' } = definition;
+  const { durationS, stopReason = 'user', changeRow = () => ({}) } = definition;
   const identity = { id: `synthetic-${startedAt}`, name, startedAt };
   const directoryPath = chooseDirectoryPath(files, identity);
   const recording = createUnfinishedRecording(directoryPath, identity);
@@ -55,7 +58,7 @@ export function writeSyntheticRecording(files: FileStorage, spec: SyntheticRecor
   }
   files.appendText(recording.dataFilePath, lines.join(''));
 
-  const audioEvents = (spec.audioSpansMs ?? []).flatMap(([startMs, endMs], index) => {
+  const audioEvents = (definition.audioSpansMs ?? []).flatMap(([startMs, endMs], index) => {
     const capturePath = 'ExpoAudio/recording-synthetic.aac';
     const fileName = getAudioFileName(startedAt, index + 1, capturePath);
     files.appendText(`${directoryPath}/${fileName}`, `audio ${index + 1}`);
@@ -76,7 +79,7 @@ export function writeSyntheticRecording(files: FileStorage, spec: SyntheticRecor
     { type: 'start', formatVersion: FORMAT_VERSION, ...identity },
     { type: 'settings', t: 0, settings: SAMPLE_SETTINGS },
     { type: 'attitude', t: 0, status: 'valid', reason: null },
-    ...(spec.events ?? []),
+    ...(definition.events ?? []),
     ...audioEvents,
     endEvent,
   ]);

@@ -4,7 +4,7 @@ const FLAT_MOUNT = { kind: 'flat', rightAxisDevice: [1, 0, 0] };
 const UPRIGHT_MOUNT = { kind: 'upright', rightAxisDevice: [0, -1, 0] };
 
 describe('resolveTrims', () => {
-  it.each([
+  test.each([
     ['upright', UPRIGHT_MOUNT, FLAT_MOUNT],
     ['flat', FLAT_MOUNT, UPRIGHT_MOUNT],
   ])('applies a pitch zero set %s to that mount only', (pitchZeroMount, mount, otherMount) => {
@@ -14,13 +14,13 @@ describe('resolveTrims', () => {
     expect(resolveTrims(calibration, otherMount).pitchZeroDeg).toBe(0);
   });
 
-  it('takes the roll offset from the axis of the present mount', () => {
+  test('takes the roll offset from the axis of the present mount', () => {
     const calibration = { ...NEUTRAL_TRIMS, rollOffsetDeg: -2, levelTilt: { xDeg: 2, yDeg: 1 } };
 
     expect(resolveTrims(calibration, UPRIGHT_MOUNT).rollOffsetDeg).toBeCloseTo(1);
   });
 
-  it('uses rollOffsetDeg when levelTilt is null', () => {
+  test('uses rollOffsetDeg when levelTilt is null', () => {
     const calibration = { ...NEUTRAL_TRIMS, rollOffsetDeg: -2 };
 
     expect(resolveTrims(calibration, UPRIGHT_MOUNT).rollOffsetDeg).toBe(-2);
@@ -28,7 +28,7 @@ describe('resolveTrims', () => {
 });
 
 describe('applyPitchSlider', () => {
-  it('adds to the tapped value, not to the previous slider position', () => {
+  test('adds to the tapped value, not to the previous slider position', () => {
     const tapped = { pitchZeroDeg: 25, pitchSliderDeg: 0, pitchZeroMount: 'upright' };
 
     expect(applyPitchSlider(applyPitchSlider(tapped, 4), -10).pitchZeroDeg).toBe(15);

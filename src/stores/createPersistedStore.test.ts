@@ -17,7 +17,7 @@ async function loadStore(storedValue) {
 }
 
 describe('createPersistedStore', () => {
-  it('writes the format version with the state', async () => {
+  test('writes the format version with the state', async () => {
     const { store, storage } = await loadStore();
 
     store.setState({ count: 2 });
@@ -28,13 +28,13 @@ describe('createPersistedStore', () => {
     });
   });
 
-  it('resets only an invalid field', async () => {
+  test('resets only an invalid field', async () => {
     const { store } = await loadStore('{"state":{"count":"two","name":"kept"},"version":1}');
 
     expect(store.getState()).toEqual({ count: 0, name: 'kept' });
   });
 
-  it.each(['{"state":{"cou', 'null', '[]', '{"state":7,"version":1}'])(
+  test.each(['{"state":{"cou', 'null', '[]', '{"state":7,"version":1}'])(
     'uses the defaults for the stored value %j',
     async (storedValue) => {
       const { store } = await loadStore(storedValue);
@@ -43,7 +43,7 @@ describe('createPersistedStore', () => {
     },
   );
 
-  it('keeps the known fields of another format version', async () => {
+  test('keeps the known fields of another format version', async () => {
     const { store } = await loadStore('{"state":{"count":3,"unknownField":1},"version":2}');
 
     expect(store.getState()).toEqual({ count: 3, name: 'default' });
@@ -53,7 +53,7 @@ describe('createPersistedStore', () => {
 describe('setStateDebounced', () => {
   beforeEach(() => jest.useFakeTimers());
 
-  it('changes the state at once', async () => {
+  test('changes the state at once', async () => {
     const { store } = await loadStore();
 
     store.setStateDebounced({ count: 1 });
@@ -61,7 +61,7 @@ describe('setStateDebounced', () => {
     expect(store.getState().count).toBe(1);
   });
 
-  it('writes only the last of a series of changes', async () => {
+  test('writes only the last of a series of changes', async () => {
     const { store, storage } = await loadStore();
     const setItem = jest.spyOn(storage, 'setItem');
 

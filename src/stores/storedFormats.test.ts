@@ -22,7 +22,7 @@ async function loadState(createStore, storageKey, storedValue) {
 }
 
 describe('stored formats', () => {
-  it.each([
+  test.each([
     ['levelwing.settings', createSettingsStore, SETTINGS_VERSION_1],
     ['levelwing.calibration', createCalibrationStore, CALIBRATION_VERSION_1],
   ])('opens every field of %s version 1', async (storageKey, createStore, storedValue) => {
@@ -31,7 +31,7 @@ describe('stored formats', () => {
     expect(state).toMatchObject(JSON.parse(storedValue).state);
   });
 
-  it.each([
+  test.each([
     ['qnhHpa', 1081, 1013.25],
     ['windFromDeg', 12.5, 0],
     ['windSpeed', 100, 0],
@@ -46,7 +46,7 @@ describe('stored formats', () => {
     expect(state).toMatchObject({ ...validState, [fieldName]: defaultValue });
   });
 
-  it('starts with the default settings', async () => {
+  test('starts with the default settings', async () => {
     expect(await loadState(createSettingsStore)).toMatchObject({
       colorMode: 'day',
       units: 'ft_kt',

@@ -1,7 +1,7 @@
 import { formatSignedAngle } from './formatSignedAngle';
 
 describe('formatSignedAngle', () => {
-  it.each([
+  test.each([
     [2.54, '+2.5°'],
     [-2.54, '−2.5°'],
     [-0.04, '0.0°'],

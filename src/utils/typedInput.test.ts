@@ -3,15 +3,15 @@ import { parseAltimeterSetting, parseWindDirectionDeg, parseWindSpeedKt } from '
 import { UNIT_SETS } from './units';
 
 describe('parseWindDirectionDeg', () => {
-  it.each(['70', '070', '0070', ' 70 ', '70°', '70,0', '70.2'])('reads %j as 70', (text) => {
+  test.each(['70', '070', '0070', ' 70 ', '70°', '70,0', '70.2'])('reads %j as 70', (text) => {
     expect(parseWindDirectionDeg(text)).toBe(70);
   });
 
-  it.each(['0', '000', '360', '359.7'])('reads %j as 0', (text) => {
+  test.each(['0', '000', '360', '359.7'])('reads %j as 0', (text) => {
     expect(parseWindDirectionDeg(text)).toBe(0);
   });
 
-  it.each(['', ' ', '361', '-10', 'west', '1e2', '0x10', '27 0', '1.2.3', '270 kt'])(
+  test.each(['', ' ', '361', '-10', 'west', '1e2', '0x10', '27 0', '1.2.3', '270 kt'])(
     'refuses %j',
     (text) => {
       expect(parseWindDirectionDeg(text)).toBeNull();
@@ -20,7 +20,7 @@ describe('parseWindDirectionDeg', () => {
 });
 
 describe('parseWindSpeedKt', () => {
-  it.each([
+  test.each([
     ['ft_kt', '12', 12],
     ['ft_kt', '12,5', 12.5],
     ['ft_kt', '08KT', 8],
@@ -30,7 +30,7 @@ describe('parseWindSpeedKt', () => {
     expect(parseWindSpeedKt(text, UNIT_SETS[units].speed)).toBeCloseTo(expectedKt, 2);
   });
 
-  it.each([
+  test.each([
     ['ft_kt', 99],
     ['ft_mph', 113],
     ['m_kmh', 183],
@@ -41,13 +41,13 @@ describe('parseWindSpeedKt', () => {
     expect(parseWindSpeedKt(String(maximum + 1), unit)).toBeNull();
   });
 
-  it('refuses the symbol of another unit', () => {
+  test('refuses the symbol of another unit', () => {
     expect(parseWindSpeedKt('20 mph', UNIT_SETS.ft_kt.speed)).toBeNull();
   });
 });
 
 describe('parseAltimeterSetting', () => {
-  it.each(['29.92', '29,92', '2992', '02992', ' 29.92 ', '29.92 inhg', '2992 inHg'])(
+  test.each(['29.92', '29,92', '2992', '02992', ' 29.92 ', '29.92 inhg', '2992 inHg'])(
     'reads %j as 29.92 inHg',
     (text) => {
       expect(parseAltimeterSetting(text, 'inhg')).toEqual({
@@ -57,7 +57,7 @@ describe('parseAltimeterSetting', () => {
     },
   );
 
-  it.each([
+  test.each([
     ['900', 900],
     ['0998', 998],
     ['1013,2', 1013.2],
@@ -66,25 +66,25 @@ describe('parseAltimeterSetting', () => {
     expect(parseAltimeterSetting(text, 'hpa')).toEqual({ qnhHpa, pressureUnit: 'hpa' });
   });
 
-  it.each([
+  test.each([
     ['2992', 'hpa', 'inhg'],
     ['1013', 'inhg', 'hpa'],
   ])('takes the unit of %j from its value while %s is selected', (text, selectedUnit, expected) => {
     expect(parseAltimeterSetting(text, selectedUnit).pressureUnit).toBe(expected);
   });
 
-  it('refuses "992" while inHg is selected, because it may mean 29.92', () => {
+  test('refuses "992" while inHg is selected, because it may mean 29.92', () => {
     expect(parseAltimeterSetting('992', 'inhg')).toBeNull();
   });
 
-  it.each(['899', '1081', '26.57', '31.90', '2657', '3190', '29921', '299', '1013 inhg', '.'])(
+  test.each(['899', '1081', '26.57', '31.90', '2657', '3190', '29921', '299', '1013 inhg', '.'])(
     'refuses %j',
     (text) => {
       expect(parseAltimeterSetting(text, 'hpa')).toBeNull();
     },
   );
 
-  it('never returns a pressure outside 900 to 1080 hPa', () => {
+  test('never returns a pressure outside 900 to 1080 hPa', () => {
     const keypadText = fc.stringMatching(/^[0-3]?\d{0,3}[.,]?\d{0,3}$/);
     fc.assert(
       fc.property(keypadText, fc.constantFrom('hpa', 'inhg'), (text, selectedUnit) => {

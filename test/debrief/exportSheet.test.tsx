@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../dev/fakes/createFakeServices';
 import { NO_GPS_VALUES } from '../../dev/fakes/writeSyntheticRecording';
-import { SCENARIOS } from '../../dev/scenarios';
-import { openRecordings, pressButton, renderWithRecording } from '../support/openDebrief';
 import { advanceTime, renderApp } from '../support/renderApp';
+import { openRecordings, pressButton } from '../support/userActions';
+import { renderWithRecording } from './openDebrief';
 
 const FLIGHT = {
   durationS: 20,
@@ -13,8 +13,8 @@ const FLIGHT = {
   ],
 };
 
-async function openExportSheet(spec = FLIGHT) {
-  const rendered = await renderWithRecording(spec);
+async function openExportSheet(definition = FLIGHT) {
+  const rendered = await renderWithRecording(definition);
   await openRecordings();
   pressButton('Share Local flight');
   return rendered;
@@ -86,7 +86,7 @@ test('offers the audio of a recording whose metadata file was deleted', async ()
 });
 
 test('removes earlier exports at launch', async () => {
-  const services = createFakeServices(SCENARIOS.parked);
+  const services = createFakeServices('parked');
   services.temporaryFiles.setFile('exports/1/flight.gpx', '');
   await renderApp({ services });
   expect(services.temporaryFiles.listFilePaths()).toEqual([]);

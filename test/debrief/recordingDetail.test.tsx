@@ -1,16 +1,21 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { NO_GPS_VALUES } from '../../dev/fakes/writeSyntheticRecording';
 import {
+  INCLUDE_HIDDEN,
+  isDrawn,
+  readAnimatedText,
+  readAttitude,
+  readTransform,
+} from '../support/readPanel';
+import { advanceTime } from '../support/renderApp';
+import { openRecordings, pressButton, selectOption } from '../support/userActions';
+import {
   dragTimeline,
   layOutViews,
   openDebrief,
   openDetail,
-  openRecordings,
-  pressButton,
   renderWithRecording,
-} from '../support/openDebrief';
-import { isDrawn, readAttitude, readTransform } from '../support/readPanel';
-import { advanceTime } from '../support/renderApp';
+} from './openDebrief';
 
 const mockOnCommit = jest.fn();
 
@@ -26,8 +31,6 @@ jest.mock('../../src/components/debrief/DebriefView', () => {
   };
 });
 
-const INCLUDE_HIDDEN = { includeHiddenElements: true };
-
 const STEEP_TURN_VALUES = { rollDeg: -48, gpsAltM: 1524, iasEstKt: 130, gLoad: 1.5 };
 const FLIGHT = {
   durationS: 100,
@@ -37,10 +40,6 @@ const FLIGHT = {
 
 function getReplayElement(testID) {
   return within(screen.getByTestId('replay-display')).getByTestId(testID, INCLUDE_HIDDEN);
-}
-
-function readAnimatedText(element) {
-  return element.props.jestAnimatedProps.value.text;
 }
 
 function readElapsedTime() {
@@ -127,7 +126,7 @@ describe('the replay', () => {
     const { services } = await openDebrief(FLIGHT);
     await playFor(1);
     expect(services.audioPlayer.currentPlayback).not.toBeNull();
-    act(() => services.system.setForeground(false));
+    await act(async () => services.system.setForeground(false));
     expect(services.audioPlayer.currentPlayback).toBeNull();
     expect(screen.getByRole('button', { name: 'Play' })).toBeOnTheScreen();
   });
@@ -186,7 +185,7 @@ describe('an interrupted recording', () => {
 
   test('names its spans beside the plots', async () => {
     await openDebrief(BROKEN_FLIGHT);
-    fireEvent.press(screen.getByRole('radio', { name: 'Plots' }));
+    await selectOption('Plots');
     await layOutViews();
     for (const text of ['Gap', 'No attitude', 'Cross-check']) {
       expect(screen.getByText(text)).toBeOnTheScreen();
@@ -196,7 +195,7 @@ describe('an interrupted recording', () => {
 
 test('explains a missing ground track', async () => {
   await openDebrief({ durationS: 10, changeRow: () => NO_GPS_VALUES });
-  fireEvent.press(screen.getByRole('radio', { name: 'Track' }));
+  await selectOption('Track');
   expect(screen.getByText('GPS gave no position during this recording.')).toBeOnTheScreen();
 });
 

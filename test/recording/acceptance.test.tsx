@@ -1,14 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../dev/fakes/createFakeServices';
 import { FakeSharingService } from '../../dev/fakes/FakeSharingService';
-import { pressButtons } from '../support/operateSettings';
 import { advanceTime, renderApp, renderPanel } from '../support/renderApp';
-import { ANDROID, PARKED, createServicesWithRecordings } from './recordingHarness';
-
-async function openRecordings(services) {
-  if (services !== undefined) await renderPanel({ services });
-  await pressButtons('Settings', /^Recordings/);
-}
+import { openRecordings, pressButtons } from '../support/userActions';
+import { ANDROID, createServicesWithRecordings, PARKED } from './recordingHarness';
 
 function findFile(files, extension) {
   return files.listFilePaths().find((path) => path.endsWith(extension));
@@ -51,7 +46,8 @@ test('acceptance check 9: 3.5 g for 0.3 s stops the recording with the G limit',
 
 test('acceptance check 10: on Android the chosen directory receives the CSV and audio', async () => {
   const services = createServicesWithRecordings(['Circuits'], ANDROID);
-  await openRecordings(services);
+  await renderPanel({ services });
+  await openRecordings();
   await pressButtons('Choose folder', 'Panel', 'Start recording');
   await advanceTime(2);
   await pressButtons('Stop recording');
@@ -76,7 +72,8 @@ test('acceptance check 11: without the microphone the data records, with a notic
 
 test('acceptance check 12: a confirmed delete empties the list and the directory', async () => {
   const services = createServicesWithRecordings(['Circuits']);
-  await openRecordings(services);
+  await renderPanel({ services });
+  await openRecordings();
   await pressButtons('Delete Circuits');
   expect(services.documentFiles.listFilePaths()).toHaveLength(3);
   await pressButtons('Delete');
@@ -102,7 +99,10 @@ test('field case: list, share and delete work after the documents directory has 
   screen.unmount();
   documentFiles.rootUri = 'memory://new-container/documents';
   const sharing = new FakeSharingService([documentFiles]);
-  await openRecordings({ ...createFakeServices(PARKED), documentFiles, keyValueStorage, sharing });
+  await renderPanel({
+    services: { ...createFakeServices(PARKED), documentFiles, keyValueStorage, sharing },
+  });
+  await openRecordings();
 
   await pressButtons('Share Circuits', /Flight data/);
   expect(sharing.sharedFiles).toMatchObject([{ text: expect.stringMatching(/^t,lat,lon/) }]);

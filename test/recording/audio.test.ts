@@ -1,4 +1,4 @@
-import { CRUISING, advanceClock, launchAlignedRuntime, installFakeClock } from './recordingHarness';
+import { advanceClock, CRUISING, installFakeClock, launchAlignedRuntime } from './recordingHarness';
 
 installFakeClock();
 

@@ -1,10 +1,10 @@
 import {
-  ANDROID,
   advanceClock,
+  ANDROID,
   createServicesWithRecordings,
+  installFakeClock,
   killProcess,
   launchRuntime,
-  installFakeClock,
 } from './recordingHarness';
 
 const COPY_DIRECTORY = 'Documents/2027-01-10 1605Z Circuits';

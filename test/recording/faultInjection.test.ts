@@ -6,11 +6,11 @@ import { FakeAudioRecorder } from '../../dev/fakes/FakeAudioRecorder';
 import { NodeFileStorage } from '../../dev/fakes/NodeFileStorage';
 import { FaultInjector } from './FaultInjector';
 import {
-  CRUISING,
   advanceClock,
+  CRUISING,
+  installFakeClock,
   killProcess,
   launchRuntime,
-  installFakeClock,
 } from './recordingHarness';
 
 const RECORDING_DURATION_S = 3.5;

@@ -3,7 +3,7 @@ import os from 'node:os';
 import path from 'node:path';
 import { createFakeServices } from '../../dev/fakes/createFakeServices';
 import { NodeFileStorage } from '../../dev/fakes/NodeFileStorage';
-import { PARKED, installFakeClock, launchRuntime } from './recordingHarness';
+import { installFakeClock, launchRuntime, PARKED } from './recordingHarness';
 
 // Pilots keep recordings in this format. Never change the fixture; add one for a new version.
 const FIXTURE_DIRECTORY = path.join(__dirname, '../data/recordings/version-1');

@@ -1,9 +1,9 @@
 import {
   createServicesWithRecordings,
+  installFakeClock,
   killProcess,
   launchAlignedRuntime,
   launchRuntime,
-  installFakeClock,
   waitUntilSettled,
 } from './recordingHarness';
 

@@ -1,9 +1,9 @@
 import {
-  CRUISING,
-  PARKED,
   advanceClock,
-  launchAlignedRuntime,
+  CRUISING,
   installFakeClock,
+  launchAlignedRuntime,
+  PARKED,
 } from './recordingHarness';
 
 installFakeClock();

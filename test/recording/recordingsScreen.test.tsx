@@ -6,14 +6,14 @@ import { writeSyntheticRecording } from '../../dev/fakes/writeSyntheticRecording
 import { RuntimeContext } from '../../src/hooks/useRuntime';
 import { createAppRuntime } from '../../src/runtime/appRuntime';
 import { RecordingsScreen } from '../../src/screens/RecordingsScreen';
-import { pressButtons } from '../support/operateSettings';
-import { advanceTime } from '../support/renderApp';
+import { advanceTime, waitForAlignment } from '../support/renderApp';
+import { pressButtons } from '../support/userActions';
 import {
   ANDROID,
-  CRUISING,
-  PARKED,
   createServicesWithRecordings,
+  CRUISING,
   installFakeClock,
+  PARKED,
 } from './recordingHarness';
 
 const Stack = createNativeStackNavigator();
@@ -26,7 +26,7 @@ async function renderRecordingsScreen(services) {
   runtime.recordings.start();
   // The flight phase counts as flight until the sensors show otherwise.
   runtime.flightSession.startAlignment();
-  await advanceTime(11);
+  await waitForAlignment();
   render(
     <RuntimeContext value={runtime}>
       <NavigationContainer>

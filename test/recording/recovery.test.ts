@@ -2,10 +2,10 @@ import { getDurationMs } from '../../src/recording/recording';
 import {
   advanceClock,
   createServicesWithRecordings,
+  installFakeClock,
   killProcess,
   launchAlignedRuntime,
   launchRuntime,
-  installFakeClock,
   waitUntilSettled,
 } from './recordingHarness';
 

@@ -1,23 +1,15 @@
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { act, cleanup, screen, within } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 
-// These helpers read what the live panel draws, also while another screen covers it.
-const INCLUDE_HIDDEN = { includeHiddenElements: true };
-
-// Reanimated unregisters styles and frame callbacks on the next frame. Unless that frame runs
-// before the next test replaces the fake clock, the watchdog's frame loop never starts again.
-afterEach(() => {
-  cleanup();
-  jest.advanceTimersByTime(50);
-});
+/** Also finds the drawings, and the panel while another screen covers it. */
+export const INCLUDE_HIDDEN = { includeHiddenElements: true };
 
 export function getPanelElements(testID) {
   const panel = screen.getByTestId('instrument-panel', INCLUDE_HIDDEN);
   return within(panel).queryAllByTestId(testID, INCLUDE_HIDDEN);
 }
 
-function getPanelElement(testID) {
+export function getPanelElement(testID) {
   return getPanelElements(testID)[0];
 }
 
@@ -35,9 +27,13 @@ export function readPanelTransform(testID, name) {
   return readTransform(getPanelElement(testID), name);
 }
 
+export function readAnimatedText(element) {
+  return element.props.jestAnimatedProps.value.text;
+}
+
 function collectTexts(node) {
   if (typeof node === 'string') return [node];
-  if (node.type === 'TextInput') return [node.props.jestAnimatedProps.value.text];
+  if (node.type === 'TextInput') return [readAnimatedText(node)];
   return node.children.flatMap(collectTexts);
 }
 
@@ -94,12 +90,4 @@ export function readTapeLabels(tapeName) {
 /** The text of each caution flag, such as "CROSS-CHECK Heavy vibration". */
 export function readFlags() {
   return getPanelElements('caution-flag').map((flag) => collectTexts(flag).join(' '));
-}
-
-export function tapAircraft() {
-  return act(async () => fireGestureHandler(getByGestureTestId('aircraft-tap')));
-}
-
-export function longPressAircraft() {
-  return act(async () => fireGestureHandler(getByGestureTestId('aircraft-long-press')));
 }

@@ -1,14 +1,20 @@
-import { act, render } from '@testing-library/react-native';
+import { act, cleanup, render, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { App } from '../../App';
 import { createFakeServices } from '../../dev/fakes/createFakeServices';
-import { SCENARIOS } from '../../dev/scenarios';
 
-export const PHONE_WINDOW = { width: 844, height: 390 };
+const PHONE_WINDOW = { width: 844, height: 390 };
 export const TABLET_PORTRAIT_WINDOW = { width: 820, height: 1180 };
 
 const ALIGNMENT_DURATION_S = 10;
 const TIME_STEP_MS = 250;
+
+// Reanimated unregisters styles and frame callbacks on the next frame. Unless that frame runs
+// before the next test replaces the fake clock, the watchdog's frame loop never starts again.
+afterEach(() => {
+  cleanup();
+  jest.advanceTimersByTime(50);
+});
 
 /** Advances the fake clock in steps, so that promises and renders interleave with the samples. */
 export async function advanceTime(durationS) {
@@ -19,11 +25,11 @@ export async function advanceTime(durationS) {
 
 /**
  * Renders the whole app on fakes and a fake clock, and returns the fakes.
- * `scenario` is a name or an object. Passing the `services` of an earlier render restarts the app.
+ * `scenario` is a name or an object, and has no effect if `services` is given.
  */
 export async function renderApp({
   scenario = 'default',
-  services = createFakeServices(SCENARIOS[scenario] ?? scenario),
+  services = createFakeServices(scenario),
   settings = undefined,
   calibration = undefined,
   window = PHONE_WINDOW,
@@ -46,6 +52,21 @@ export async function renderPanel({ settings = {}, ...options } = {}) {
     ...options,
     settings: { disclaimerAccepted: true, ...settings },
   });
-  await advanceTime(ALIGNMENT_DURATION_S + 1);
+  await waitForAlignment();
   return services;
+}
+
+export function waitForAlignment() {
+  return advanceTime(ALIGNMENT_DURATION_S + 1);
+}
+
+/** Starts the app again with new fakes and the stored values of `services`. */
+export function restartApp({ keyValueStorage }, scenario = 'parked') {
+  screen.unmount();
+  return renderApp({ services: { ...createFakeServices(scenario), keyValueStorage } });
+}
+
+/** The stored `settings`, `calibration` or `recordings`. */
+export function readStoredState(services, storeName) {
+  return JSON.parse(services.keyValueStorage.items.get(`levelwing.${storeName}`)).state;
 }

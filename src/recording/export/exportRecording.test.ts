@@ -44,8 +44,12 @@ function shareRecording(recording, format, options) {
   return exportRecording(services, recording, format, shareFile, options);
 }
 
-async function exportText(format, spec, options) {
-  await shareRecording(writeSyntheticRecording(services.documentFiles, spec), format, options);
+async function exportText(format, definition, options) {
+  await shareRecording(
+    writeSyntheticRecording(services.documentFiles, definition),
+    format,
+    options,
+  );
   return services.sharing.sharedFiles[0].text;
 }
 
@@ -53,12 +57,12 @@ function changeSettings(changes) {
   return [{ type: 'settings', t: 0, settings: { ...SAMPLE_SETTINGS, ...changes } }];
 }
 
-async function exportGpxSegments(spec) {
-  return xmlParser.parse(await exportText(GPX_FORMAT, spec)).gpx.trk.trkseg;
+async function exportGpxSegments(definition) {
+  return xmlParser.parse(await exportText(GPX_FORMAT, definition)).gpx.trk.trkseg;
 }
 
-async function exportKmlTracks(spec) {
-  const { Placemark } = xmlParser.parse(await exportText(KML_FORMAT, spec)).kml.Document;
+async function exportKmlTracks(definition) {
+  const { Placemark } = xmlParser.parse(await exportText(KML_FORMAT, definition)).kml.Document;
   return Placemark.map((placemark) => placemark['gx:Track']);
 }
 
@@ -73,8 +77,8 @@ function parseG1000Rows(text) {
 }
 
 async function exportG1000Row(rowValues, events = []) {
-  const spec = { durationS: 1, changeRow: () => rowValues, events };
-  return parseG1000Rows(await exportText(G1000_FORMAT, spec))[0];
+  const definition = { durationS: 1, changeRow: () => rowValues, events };
+  return parseG1000Rows(await exportText(G1000_FORMAT, definition))[0];
 }
 
 describe('GPX', () => {

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { loadAirportTable } from '../src/airports/loadAirportTable';
-import { readAttitude } from './support/readPanel';
-import { renderApp, renderPanel } from './support/renderApp';
+import { loadAirportTable } from '../../src/airports/loadAirportTable';
+import { readAttitude } from '../support/readPanel';
+import { renderApp, renderPanel } from '../support/renderApp';
 
-jest.mock('../src/airports/loadAirportTable');
+jest.mock('../../src/airports/loadAirportTable');
 
 beforeEach(() => loadAirportTable.mockReturnValue(new Promise(() => {})));
 

@@ -1,16 +1,18 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
-import { createFakeServices } from '../dev/fakes/createFakeServices';
-import { SCENARIOS } from '../dev/scenarios';
-import { getMapWebView, listMapUpdates, readMapScene, readMapTrack } from './support/readMap';
-import { readAttitude } from './support/readPanel';
-import { advanceTime, renderPanel, TABLET_PORTRAIT_WINDOW } from './support/renderApp';
+import { createFakeServices } from '../../dev/fakes/createFakeServices';
+import { UPDATE_INTERVAL_MS } from '../../src/map/MapPageConnection';
+import { getMapWebView, listMapUpdates, readMapScene, readMapTrack } from '../support/readMap';
+import { readAttitude } from '../support/readPanel';
+import { advanceTime, renderPanel, TABLET_PORTRAIT_WINDOW } from '../support/renderApp';
+import { pressButtons, selectOption } from '../support/userActions';
 
 const renderTablet = (options) => renderPanel({ window: TABLET_PORTRAIT_WINDOW, ...options });
 
-async function pressControl(role, name) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime(0.25);
+/** Returns the appearance that the page has after its next update. */
+async function waitForAppearance() {
+  await advanceTime(UPDATE_INTERVAL_MS / 1000);
+  return readMapScene().appearance;
 }
 
 async function rotateWindow() {
@@ -32,20 +34,20 @@ test('follows the aircraft with about one update a second', async () => {
 
 test('switches to Heading-up', async () => {
   await renderTablet();
-  await pressControl('radio', 'Heading-up');
-  expect(readMapScene().appearance.isHeadingUp).toBe(true);
+  await selectOption('Heading-up');
+  expect((await waitForAppearance()).isHeadingUp).toBe(true);
 });
 
 test("zooms in steps of the pilot's distance unit", async () => {
   await renderTablet({ settings: { units: 'm_kmh' } });
-  await pressControl('button', 'Zoom out');
-  expect(readMapScene().appearance).toMatchObject({ rangeLabel: '50 km', rangeM: 50_000 });
+  await pressButtons('Zoom out');
+  expect(await waitForAppearance()).toMatchObject({ rangeLabel: '50 km', rangeM: 50_000 });
 });
 
 test('stops zooming at the closest range', async () => {
   await renderTablet();
-  for (let pressCount = 0; pressCount < 3; pressCount++) await pressControl('button', 'Zoom in');
-  expect(readMapScene().appearance.rangeLabel).toBe('2 NM');
+  await pressButtons('Zoom in', 'Zoom in', 'Zoom in');
+  expect((await waitForAppearance()).rangeLabel).toBe('2 NM');
 });
 
 test('keeps the track through a rotation of the tablet', async () => {
@@ -80,7 +82,7 @@ test('removes the aircraft and says so when GPS is lost', async () => {
 
 test('sends nothing while another screen covers the panel', async () => {
   await renderTablet();
-  await pressControl('button', 'Settings');
+  await pressButtons('Settings');
   const initialUpdateCount = listMapUpdates().length;
   await advanceTime(3);
   expect(listMapUpdates()).toHaveLength(initialUpdateCount);
@@ -91,7 +93,7 @@ test('a web view that cannot render leaves the horizon and the bearing', async (
   const MapWebView = () => {
     throw new Error('No web view is installed.');
   };
-  const services = { ...createFakeServices(SCENARIOS.default), MapWebView };
+  const services = { ...createFakeServices('default'), MapWebView };
   await renderTablet({ services, settings: { lastAirportCode: 'KSFO' } });
   expect(readAttitude()).not.toBeNull();
   expect(screen.getByText(/^BRG \d{3}°/)).toBeOnTheScreen();

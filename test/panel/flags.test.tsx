@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import {
   readAttitude,
   readDigits,
@@ -7,13 +7,9 @@ import {
   readPanelTransform,
   readTape,
   readTapeLabels,
-} from './support/readPanel';
-import { advanceTime, renderPanel } from './support/renderApp';
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(0.25);
-}
+} from '../support/readPanel';
+import { advanceTime, renderPanel } from '../support/renderApp';
+import { pressButtons } from '../support/userActions';
 
 async function renderPanelWithoutGps(flight = {}) {
   const services = await renderPanel({ scenario: { flight } });
@@ -76,7 +72,7 @@ describe('NO GPS', () => {
 
   test('Use BARO restores the altitude', async () => {
     await renderPanelWithoutGps();
-    await pressButton('Use BARO');
+    await pressButtons('Use BARO');
 
     expect(readTape('altitude')).toMatchObject({ value: '3500', source: 'BARO' });
     expect(screen.queryByRole('button', { name: 'Use BARO' })).toBeNull();
@@ -84,7 +80,7 @@ describe('NO GPS', () => {
 
   test('Use compass restores the heading', async () => {
     await renderPanelWithoutGps();
-    await pressButton('Use compass');
+    await pressButtons('Use compass');
 
     expect(Math.abs(readDigits('heading') - 347)).toBeLessThanOrEqual(2);
     expect(readPanelText('heading-tags')).toBe('HDG MAG');
@@ -92,7 +88,7 @@ describe('NO GPS', () => {
 
   test('Use compass selects magnetic while no position gives the variation', async () => {
     await renderPanel({ scenario: 'locationDenied', settings: { headingRef: 'true' } });
-    await pressButton('Use compass');
+    await pressButtons('Use compass');
 
     expect(readDigits('heading')).toMatch(/^\d{3}$/);
     expect(readPanelText('heading-tags')).toBe('HDG MAG');
@@ -112,7 +108,7 @@ describe('location banner', () => {
     ['locationServicesOff', /^Location is off/],
   ])('%s names the cause and opens the system settings', async (scenario, name) => {
     const { system } = await renderPanel({ scenario });
-    await pressButton(name);
+    await pressButtons(name);
 
     expect(system.openAppSettingsCount).toBe(1);
   });
@@ -129,7 +125,7 @@ describe('location banner', () => {
   test('it prompts when access has not been asked for', async () => {
     const flight = { initialState: { speedKt: 0, isOnGround: true } };
     await renderPanel({ scenario: { flight, locationAccess: 'undetermined' } });
-    await pressButton('Location needed. Allow');
+    await pressButtons('Location needed. Allow');
     await advanceTime(2);
 
     expect(readDigits('speed')).toBe('0');
@@ -160,5 +156,5 @@ test.each([
   const { battery } = await renderPanel({ scenario: 'parked' });
   await act(async () => battery.setState(batteryState));
 
-  expect(screen.getByRole('img', { name })).toBeTruthy();
+  expect(screen.getByRole('img', { name })).toBeOnTheScreen();
 });

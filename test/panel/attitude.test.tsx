@@ -6,9 +6,9 @@ import {
   readFlags,
   readPanelText,
   readPanelTransform,
-  tapAircraft,
-} from './support/readPanel';
-import { advanceTime, renderPanel } from './support/renderApp';
+} from '../support/readPanel';
+import { advanceTime, renderPanel } from '../support/renderApp';
+import { tapAircraft } from '../support/userActions';
 
 const PITCH_ZERO_HINT = /Tap the aircraft to zero the pitch/;
 
@@ -55,7 +55,9 @@ describe('pitch and roll', () => {
     await renderPanel({ scenario: 'tableRoll' });
     await advanceTime(8);
 
-    expect(screen.getByRole('img', { name: 'Attitude: nose level, 20° right bank' })).toBeTruthy();
+    expect(
+      screen.getByRole('img', { name: 'Attitude: nose level, 20° right bank' }),
+    ).toBeOnTheScreen();
   });
 
   test('at rest the ball rolls to the low wing', async () => {
@@ -111,7 +113,7 @@ describe('pitch zero', () => {
     };
     await renderPanel({ scenario: { flight } });
 
-    expect(screen.getByText(PITCH_ZERO_HINT)).toBeTruthy();
+    expect(screen.getByText(PITCH_ZERO_HINT)).toBeOnTheScreen();
     expect(countChevrons('up')).toBe(0);
     expect(isDecluttered()).toBe(false);
   });

@@ -1,10 +1,15 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { Geodesic } from 'geographiclib-geodesic';
-import { createFakeServices } from '../dev/fakes/createFakeServices';
-import { SCENARIOS } from '../dev/scenarios';
-import { readMapScene } from './support/readMap';
-import { readTransform } from './support/readPanel';
-import { advanceTime, renderPanel, TABLET_PORTRAIT_WINDOW } from './support/renderApp';
+import { readMapScene } from '../support/readMap';
+import { INCLUDE_HIDDEN, readTransform } from '../support/readPanel';
+import {
+  advanceTime,
+  renderPanel,
+  restartApp,
+  TABLET_PORTRAIT_WINDOW,
+  waitForAlignment,
+} from '../support/renderApp';
+import { pressButton, pressButtons } from '../support/userActions';
 
 const PALO_ALTO = [37.4611, -122.115];
 const SAN_FRANCISCO_INTERNATIONAL = [37.6198, -122.3748];
@@ -15,11 +20,9 @@ const IN_SOUTHERN_MEXICO = { flight: { initialState: { latitudeDeg: 15, longitud
 const renderParkedTablet = (settings) =>
   renderPanel({ scenario: 'parked', window: TABLET_PORTRAIT_WINDOW, settings });
 const getCodeField = () => screen.getByLabelText('Airport code');
-const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
 
-async function openSheet() {
-  pressButton(/^(Nearest airport$|Airport \w+,)/);
-  await advanceTime(0.25);
+function openSheet() {
+  return pressButtons(/^(Nearest airport$|Airport \w+,)/);
 }
 
 async function enterCode(text) {
@@ -137,7 +140,7 @@ describe('the chip and the sheet', () => {
   test('point the arrow relative to the track', async () => {
     const eastbound = { flight: { initialState: { headingTrueDeg: 90 } } };
     await renderPanel({ scenario: eastbound, settings: { lastAirportCode: 'KSEA' } });
-    const arrow = screen.getByTestId('bearing-arrow', { includeHiddenElements: true });
+    const arrow = screen.getByTestId('bearing-arrow', INCLUDE_HIDDEN);
     expect(readTransform(arrow, 'rotate')).toBeCloseTo(-90, -1);
   });
 
@@ -167,14 +170,11 @@ describe('the chip and the sheet', () => {
 });
 
 test('an airport with an ambiguous code is the same airport after a restart elsewhere', async () => {
-  const { keyValueStorage } = await renderPanel({ scenario: IN_SOUTHERN_MEXICO });
+  const services = await renderPanel({ scenario: IN_SOUTHERN_MEXICO });
   await openSheet();
   await enterCode('PAO');
-  screen.unmount();
 
-  await renderPanel({
-    services: { ...createFakeServices(SCENARIOS.parked), keyValueStorage },
-    settings: JSON.parse(await keyValueStorage.getItem('levelwing.settings')).state,
-  });
+  await restartApp(services);
+  await waitForAlignment();
   expect(screen.getByText('PAO · El Paraiso Villalobos')).toBeOnTheScreen();
 });

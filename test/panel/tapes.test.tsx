@@ -1,13 +1,13 @@
-import { fireEvent, screen } from '@testing-library/react-native';
 import {
-  getPanelElements,
+  getPanelElement,
   isDrawn,
   readDigits,
   readPanelTransform,
   readTape,
   readTapeLabels,
-} from './support/readPanel';
-import { advanceTime, renderPanel } from './support/renderApp';
+} from '../support/readPanel';
+import { advanceTime, renderPanel } from '../support/renderApp';
+import { pressButtons } from '../support/userActions';
 
 const TRUE_HEADING = { headingRef: 'true' };
 
@@ -68,7 +68,7 @@ describe('speed tape', () => {
 
   test('the trend bar points up while the speed rises, and is absent before', async () => {
     const { simulator } = await renderPanel({ scenario: 'track360' });
-    expect(isDrawn(getPanelElements('speed-trend')[0])).toBe(false);
+    expect(isDrawn(getPanelElement('speed-trend'))).toBe(false);
 
     simulator.replaceManeuvers([{ durationS: 60, speedKt: 140 }]);
     await advanceTime(5);
@@ -125,8 +125,7 @@ describe('G load', () => {
 
   test('a tap resets the peak', async () => {
     await renderPanelAfterGust();
-    fireEvent.press(screen.getByRole('button', { name: 'Reset the peak G load' }));
-    await advanceTime(0.25);
+    await pressButtons('Reset the peak G load');
 
     expect(readDigits('peak-load')).toBe('1.0');
   });

@@ -1,12 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import {
-  pressButtons,
-  readStoredState,
-  selectOption,
-  typeOnKeypad,
-} from './support/operateSettings';
-import { readTape } from './support/readPanel';
-import { advanceTime, renderPanel } from './support/renderApp';
+import { readTape } from '../support/readPanel';
+import { advanceTime, readStoredState, renderPanel } from '../support/renderApp';
+import { pressButtons, selectOption } from '../support/userActions';
 
 const DIRECTION_ROW = /^Direction, /;
 const SPEED_ROW = /^Speed, /;
@@ -19,13 +14,19 @@ async function openSheet(rowName, settings = {}) {
   return () => readStoredState(services, 'settings');
 }
 
+function typeOnKeypad(text) {
+  for (const key of text) {
+    fireEvent.press(screen.getByLabelText(key === '.' ? 'Decimal point' : key));
+  }
+}
+
 async function enterValue(text) {
   typeOnKeypad(text);
   await pressButtons('Set');
 }
 
 describe('wind', () => {
-  it('acceptance check 4: wind 360/20 at 100 kt on track 360 shows 120 kt', async () => {
+  test('acceptance check 4: wind 360/20 at 100 kt on track 360 shows 120 kt', async () => {
     await openSheet(DIRECTION_ROW);
     expect(readTape('speed').value).toBe('100');
 
@@ -36,7 +37,7 @@ describe('wind', () => {
     expect(readTape('speed')).toMatchObject({ value: '120', source: 'AS', unit: 'kt' });
   });
 
-  it('stores a direction of 360 as 0', async () => {
+  test('stores a direction of 360 as 0', async () => {
     const readSettings = await openSheet(DIRECTION_ROW, { windFromDeg: 90 });
 
     await enterValue('360');
@@ -44,7 +45,7 @@ describe('wind', () => {
     expect(readSettings().windFromDeg).toBe(0);
   });
 
-  it('stores neither value when the direction is out of range', async () => {
+  test('stores neither value when the direction is out of range', async () => {
     const readSettings = await openSheet(DIRECTION_ROW, { windFromDeg: 90, windSpeed: 5 });
 
     await enterValue('36120');
@@ -53,7 +54,7 @@ describe('wind', () => {
     expect(readSettings()).toMatchObject({ windFromDeg: 90, windSpeed: 5 });
   });
 
-  it.each([
+  test.each([
     ['ft_kt', '100', 'Enter a speed from 0 to 99 kt.'],
     ['ft_mph', '114', 'Enter a speed from 0 to 113 mph.'],
     ['m_kmh', '184', 'Enter a speed from 0 to 183 km/h.'],
@@ -66,7 +67,7 @@ describe('wind', () => {
     expect(readSettings().windSpeed).toBe(5);
   });
 
-  it('stores a speed typed in km/h in knots', async () => {
+  test('stores a speed typed in km/h in knots', async () => {
     const readSettings = await openSheet(SPEED_ROW, { units: 'm_kmh' });
 
     await enterValue('37');
@@ -74,7 +75,7 @@ describe('wind', () => {
     expect(readSettings().windSpeed).toBeCloseTo(37 / 1.852, 6);
   });
 
-  it('does not drift when the sheet is confirmed in other units', async () => {
+  test('does not drift when the sheet is confirmed in other units', async () => {
     const readSettings = await openSheet(SPEED_ROW, { windSpeed: 13 });
     await pressButtons('Set');
 
@@ -86,7 +87,7 @@ describe('wind', () => {
     expect(readSettings().windSpeed).toBe(13);
   });
 
-  it('labels the direction with the heading reference', async () => {
+  test('labels the direction with the heading reference', async () => {
     await openSheet(DIRECTION_ROW, { windFromDeg: 70, headingRef: 'true' });
 
     await pressButtons('Close');
@@ -94,7 +95,7 @@ describe('wind', () => {
     expect(screen.getByText('070° TRUE')).toBeOnTheScreen();
   });
 
-  it('steps the direction through north', async () => {
+  test('steps the direction through north', async () => {
     const readSettings = await openSheet(DIRECTION_ROW, { windFromDeg: 0 });
 
     await pressButtons('Decrease Direction');
@@ -102,7 +103,7 @@ describe('wind', () => {
     expect(readSettings().windFromDeg).toBe(350);
   });
 
-  it('sets a calm wind with one key, and undoes it', async () => {
+  test('sets a calm wind with one key, and undoes it', async () => {
     const readSettings = await openSheet(DIRECTION_ROW, { windFromDeg: 270, windSpeed: 12 });
 
     await pressButtons('Calm');
@@ -113,7 +114,7 @@ describe('wind', () => {
 });
 
 describe('altimeter setting', () => {
-  it('moves the barometric altitude at once', async () => {
+  test('moves the barometric altitude at once', async () => {
     await openSheet(ALTIMETER_ROW, { altSource: 'baro' });
 
     await enterValue('1023');
@@ -122,7 +123,7 @@ describe('altimeter setting', () => {
     expect(Number(readTape('altitude').value)).toBeCloseTo(3760, -1.5);
   });
 
-  it('reads 3012 as 30.12 inHg', async () => {
+  test('reads 3012 as 30.12 inHg', async () => {
     await openSheet(ALTIMETER_ROW);
 
     await enterValue('3012');
@@ -130,7 +131,7 @@ describe('altimeter setting', () => {
     expect(screen.getByText('30.12 inHg')).toBeOnTheScreen();
   });
 
-  it('accepts text from a hardware keyboard', async () => {
+  test('accepts text from a hardware keyboard', async () => {
     const readSettings = await openSheet(ALTIMETER_ROW);
 
     fireEvent.changeText(screen.getByLabelText('QNH'), ' 0998,5 hpa ');
@@ -140,7 +141,7 @@ describe('altimeter setting', () => {
     expect(readSettings().qnhHpa).toBe(998.5);
   });
 
-  it.each([
+  test.each([
     ['hpa', '899', 'Enter a setting from 900 to 1080 hPa.'],
     ['inhg', '31.9', 'Enter a setting from 26.58 to 31.89 inHg.'],
   ])('in %s refuses %s and names the range', async (pressureUnit, text, expectedMessage) => {
@@ -152,7 +153,7 @@ describe('altimeter setting', () => {
     expect(readSettings().qnhHpa).toBe(1020);
   });
 
-  it('steps by 0.01 inHg', async () => {
+  test('steps by 0.01 inHg', async () => {
     await openSheet(ALTIMETER_ROW);
 
     await selectOption('inHg');
@@ -163,7 +164,7 @@ describe('altimeter setting', () => {
 });
 
 describe('typed text', () => {
-  it('is deleted back into the previous field', async () => {
+  test('is deleted back into the previous field', async () => {
     const readSettings = await openSheet(DIRECTION_ROW);
     typeOnKeypad('279');
 
@@ -173,7 +174,7 @@ describe('typed text', () => {
     expect(readSettings().windFromDeg).toBe(270);
   });
 
-  it('starts again after a refusal', async () => {
+  test('starts again after a refusal', async () => {
     const readSettings = await openSheet(DIRECTION_ROW);
     await enterValue('400');
 
@@ -182,7 +183,7 @@ describe('typed text', () => {
     expect(readSettings().windFromDeg).toBe(40);
   });
 
-  it('is kept after "Keep editing"', async () => {
+  test('is kept after "Keep editing"', async () => {
     await openSheet(DIRECTION_ROW);
     typeOnKeypad('27');
 
@@ -191,7 +192,7 @@ describe('typed text', () => {
     expect(screen.getByLabelText('Direction')).toHaveDisplayValue('27');
   });
 
-  it('is not stored after "Discard"', async () => {
+  test('is not stored after "Discard"', async () => {
     const readSettings = await openSheet(DIRECTION_ROW, { windFromDeg: 90 });
     typeOnKeypad('27');
 

@@ -1,7 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
-import { pressButtons, readStoredState, restartApp, selectOption } from './support/operateSettings';
-import { readTape } from './support/readPanel';
-import { advanceTime, renderPanel } from './support/renderApp';
+import { readTape } from '../support/readPanel';
+import {
+  advanceTime,
+  readStoredState,
+  renderPanel,
+  restartApp,
+  waitForAlignment,
+} from '../support/renderApp';
+import { pressButtons, selectOption } from '../support/userActions';
 
 const getOption = (name) => screen.getByRole('radio', { name });
 
@@ -23,18 +29,18 @@ describe('stored settings', () => {
     'Audio off',
   ];
 
-  it('keeps every option across a restart', async () => {
+  test('keeps every option across a restart', async () => {
     const services = await openSettings();
     for (const name of CHANGED_OPTIONS) await selectOption(name);
 
     await restartApp(services);
-    await advanceTime(11);
+    await waitForAlignment();
     await pressButtons('Settings');
 
     for (const name of CHANGED_OPTIONS) expect(getOption(name)).toBeChecked();
   });
 
-  it('applies a change whose write fails, and says that it is not saved', async () => {
+  test('applies a change whose write fails, and says that it is not saved', async () => {
     const { keyValueStorage } = await openSettings();
     keyValueStorage.shouldFailWrites = true;
 
@@ -44,7 +50,7 @@ describe('stored settings', () => {
     expect(screen.getByText(/^Not saved on this device/)).toBeOnTheScreen();
   });
 
-  it('resets only an invalid stored field', async () => {
+  test('resets only an invalid stored field', async () => {
     await openSettings({ settings: { colorMode: 'night', qnhHpa: 'high' } });
 
     expect(getOption('Night')).toBeChecked();
@@ -53,7 +59,7 @@ describe('stored settings', () => {
 });
 
 describe('missing sensors', () => {
-  it.each([
+  test.each([
     ['noBarometer', { altSource: 'baro' }, 'Barometric', 'GPS', /No barometer data/],
     [
       'noMagnetometer',
@@ -72,7 +78,7 @@ describe('missing sensors', () => {
 });
 
 describe('brightness', () => {
-  it('is reduced only while NVC is selected', async () => {
+  test('is reduced only while NVC is selected', async () => {
     const { display } = await openSettings();
 
     await selectOption('NVC');
@@ -91,13 +97,13 @@ describe('audio recording', () => {
     return services;
   }
 
-  it('asks for the microphone when switched on while parked', async () => {
+  test('asks for the microphone when switched on while parked', async () => {
     const { audioRecorder } = await openWithoutMicrophone('parked', 'undetermined');
 
     expect(audioRecorder.requestCount).toBe(1);
   });
 
-  it('is switched on without a prompt in flight', async () => {
+  test('is switched on without a prompt in flight', async () => {
     const services = await openWithoutMicrophone('track360', 'undetermined');
 
     expect(services.audioRecorder.requestCount).toBe(0);
@@ -105,7 +111,7 @@ describe('audio recording', () => {
     expect(screen.getByText(/Allow it after landing/)).toBeOnTheScreen();
   });
 
-  it('links to the system settings after a refusal', async () => {
+  test('links to the system settings after a refusal', async () => {
     const { system } = await openWithoutMicrophone('parked', 'denied');
 
     await pressButtons('Open device settings');
@@ -113,7 +119,7 @@ describe('audio recording', () => {
     expect(system.openAppSettingsCount).toBe(1);
   });
 
-  it('removes the notice when the permission is granted outside the app', async () => {
+  test('removes the notice when the permission is granted outside the app', async () => {
     const { audioRecorder, system } = await openWithoutMicrophone('parked', 'denied');
 
     audioRecorder.permission = 'granted';
@@ -129,7 +135,7 @@ describe('audio recording', () => {
 describe('Realign', () => {
   const queryAlignment = () => screen.queryByText('Hold the device still');
 
-  it('aligns for 10 s and returns to the panel', async () => {
+  test('aligns for 10 s and returns to the panel', async () => {
     await openSettings({ scenario: 'parked' });
 
     await pressButtons('Realign');
@@ -139,7 +145,7 @@ describe('Realign', () => {
     expect(screen.getByTestId('instrument-panel')).toBeOnTheScreen();
   });
 
-  it('asks first in flight', async () => {
+  test('asks first in flight', async () => {
     await openSettings();
 
     await pressButtons('Realign');
@@ -150,7 +156,7 @@ describe('Realign', () => {
 });
 
 describe('About', () => {
-  it('shows the version, the disclaimer and the data credits', async () => {
+  test('shows the version, the disclaimer and the data credits', async () => {
     const { system } = await openSettings();
 
     await pressButtons('About');

@@ -1,15 +1,17 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { PALETTES } from '../../src/theme/palettes';
 import {
-  getPanelElements,
+  getPanelElement,
+  INCLUDE_HIDDEN,
   isDrawn,
   readAttitude,
   readAttitudeFailure,
   readDigits,
   readStyle,
   readTransform,
-} from './support/readPanel';
-import { advanceTime, renderPanel } from './support/renderApp';
-import { PALETTES } from '../src/theme/palettes';
+} from '../support/readPanel';
+import { advanceTime, renderPanel } from '../support/renderApp';
+import { pressButtons } from '../support/userActions';
 
 /** Stops all samples and snapshots, as a blocked JavaScript thread does. Frames continue. */
 function blockSnapshots({ system }) {
@@ -25,13 +27,13 @@ describe('attitude failure', () => {
 
     expect(readAttitude()).toBeNull();
     expect(readAttitudeFailure()).toBe('ATTITUDE FAIL No data from the gyro');
-    expect(screen.getByRole('alert', { name: /ATTITUDE FAIL/ })).toBeTruthy();
+    expect(screen.getByRole('alert', { name: /ATTITUDE FAIL/ })).toBeOnTheScreen();
   });
 
   test('the roll scale is removed with the horizon', async () => {
     await renderPanel({ scenario: 'noGyro' });
 
-    expect(isDrawn(getPanelElements('roll-indicator')[0])).toBe(false);
+    expect(isDrawn(getPanelElement('roll-indicator'))).toBe(false);
   });
 
   test('a device without a gyro keeps its other instruments', async () => {
@@ -56,7 +58,7 @@ test('a moved device shows neither slip nor G load', async () => {
   await renderPanel({ scenario: 'deviceMoved' });
   await advanceTime(11.5);
 
-  expect(isDrawn(getPanelElements('slip-ball')[0])).toBe(false);
+  expect(isDrawn(getPanelElement('slip-ball'))).toBe(false);
   expect(readDigits('current-load')).toBe('---');
 });
 
@@ -104,12 +106,11 @@ describe('watchdog', () => {
 });
 
 describe('horizon chip', () => {
-  const getChipElement = (testID) => screen.getByTestId(testID, { includeHiddenElements: true });
+  const getChipElement = (testID) => screen.getByTestId(testID, INCLUDE_HIDDEN);
 
   async function renderSettings(scenario) {
     const services = await renderPanel({ scenario });
-    fireEvent.press(screen.getByRole('button', { name: 'Settings' }));
-    await advanceTime(0.25);
+    await pressButtons('Settings');
     return services;
   }
 
@@ -144,12 +145,10 @@ describe('horizon chip', () => {
 
   test('one tap returns to the panel from two screens above it', async () => {
     await renderSettings('track360');
-    fireEvent.press(screen.getByRole('button', { name: /^About/ }));
-    await advanceTime(0.25);
-    fireEvent.press(screen.getByRole('button', { name: 'Panel' }));
-    await advanceTime(0.25);
+    await pressButtons(/^About/);
+    await pressButtons('Panel');
 
-    expect(screen.getByRole('button', { name: 'Zero the pitch' })).toBeTruthy();
+    expect(screen.getByRole('button', { name: 'Zero the pitch' })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Back', includeHiddenElements: true })).toBeNull();
   });
 });

@@ -1,9 +1,14 @@
 import { screen } from '@testing-library/react-native';
-import { createFakeServices } from '../dev/fakes/createFakeServices';
-import { SCENARIOS } from '../dev/scenarios';
-import { pressButtons, readStoredState, restartApp } from './support/operateSettings';
-import { readAttitude } from './support/readPanel';
-import { advanceTime, renderApp, renderPanel } from './support/renderApp';
+import { createFakeServices } from '../../dev/fakes/createFakeServices';
+import { readAttitude } from '../support/readPanel';
+import {
+  advanceTime,
+  readStoredState,
+  renderApp,
+  renderPanel,
+  restartApp,
+} from '../support/renderApp';
+import { pressButtons } from '../support/userActions';
 
 const MOTION_WARNING = 'Motion detected — alignment may be off';
 const SENSOR_NAMES = ['gyro', 'accelerometer', 'magnetometer', 'barometer', 'gps'];
@@ -15,14 +20,14 @@ const renderAlignment = (scenario) =>
   renderApp({ scenario, settings: { disclaimerAccepted: true } });
 
 function createUnpromptedServices(promptResult = 'granted') {
-  const services = createFakeServices(SCENARIOS.parked);
+  const services = createFakeServices('parked');
   Object.assign(services.location, { access: 'undetermined', promptResult });
   Object.assign(services.audioRecorder, { permission: 'undetermined', promptResult });
   return services;
 }
 
 describe('first launch', () => {
-  it('acceptance check 1: the disclaimer leads to a 10 s alignment and then the panel', async () => {
+  test('acceptance check 1: the disclaimer leads to a 10 s alignment and then the panel', async () => {
     await renderApp({ scenario: 'parked' });
     expect(screen.getByText(/^Not certified/)).toBeOnTheScreen();
 
@@ -36,7 +41,7 @@ describe('first launch', () => {
     expect(readAttitude().rollDeg).toBeCloseTo(0, 0);
   });
 
-  it('shows every prompt before it starts the sensors', async () => {
+  test('shows every prompt before it starts the sensors', async () => {
     const services = createUnpromptedServices();
     const spies = [
       jest.spyOn(services.location, 'requestAccess'),
@@ -53,7 +58,7 @@ describe('first launch', () => {
     expect(callOrder).toEqual([...callOrder].sort((first, second) => first - second));
   });
 
-  it('reaches the panel when every prompt is refused', async () => {
+  test('reaches the panel when every prompt is refused', async () => {
     await renderApp({ services: createUnpromptedServices('denied') });
 
     await pressButtons('I understand');
@@ -62,7 +67,7 @@ describe('first launch', () => {
     expect(queryPanel()).toBeOnTheScreen();
   });
 
-  it('starts the alignment when a prompt fails', async () => {
+  test('starts the alignment when a prompt fails', async () => {
     const services = createUnpromptedServices();
     jest.spyOn(services.location, 'requestAccess').mockRejectedValue(new Error('No activity'));
     jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
@@ -75,7 +80,7 @@ describe('first launch', () => {
 });
 
 describe('later launch', () => {
-  it('skips the disclaimer once it is accepted', async () => {
+  test('skips the disclaimer once it is accepted', async () => {
     const services = await renderApp();
     await pressButtons('I understand');
 
@@ -84,7 +89,7 @@ describe('later launch', () => {
     expect(queryAlignment()).toBeOnTheScreen();
   });
 
-  it('shows no prompt', async () => {
+  test('shows no prompt', async () => {
     const services = createUnpromptedServices();
 
     await renderApp({ services, settings: { disclaimerAccepted: true } });
@@ -92,8 +97,8 @@ describe('later launch', () => {
     expect(services.location.requestCount + services.audioRecorder.requestCount).toBe(0);
   });
 
-  it('shows the disclaimer after a failed read', async () => {
-    const services = createFakeServices(SCENARIOS.parked);
+  test('shows the disclaimer after a failed read', async () => {
+    const services = createFakeServices('parked');
     services.keyValueStorage.shouldFailReads = true;
 
     await renderApp({ services, settings: { disclaimerAccepted: true } });
@@ -101,8 +106,8 @@ describe('later launch', () => {
     expect(screen.getByRole('button', { name: 'I understand' })).toBeOnTheScreen();
   });
 
-  it('shows the disclaimer after a failed read of the calibration alone', async () => {
-    const services = createFakeServices(SCENARIOS.parked);
+  test('shows the disclaimer after a failed read of the calibration alone', async () => {
+    const services = createFakeServices('parked');
     services.keyValueStorage.items.set('levelwing.calibration', '{"state":');
 
     await renderApp({ services, settings: { disclaimerAccepted: true } });
@@ -112,7 +117,7 @@ describe('later launch', () => {
 });
 
 describe('alignment', () => {
-  it.each([
+  test.each([
     ['parked', ['Mount: upright', 'Vibration: low', 'GPS: 5 m', 'Barometer: ready']],
     ['onTable', ['Mount: flat']],
     ['heavyVibration', ['Vibration: high']],
@@ -127,7 +132,7 @@ describe('alignment', () => {
     for (const text of expectedTexts) expect(screen.getByText(text)).toBeOnTheScreen();
   });
 
-  it.each([
+  test.each([
     ['a gyro', ['gyro']],
     ['any sensor', SENSOR_NAMES],
   ])('reaches the panel after 10 s without %s', async (_, sensorNames) => {
@@ -139,7 +144,7 @@ describe('alignment', () => {
     expect(queryPanel()).toBeOnTheScreen();
   });
 
-  it('warns of motion in a turn', async () => {
+  test('warns of motion in a turn', async () => {
     await renderAlignment('startInTurn');
 
     await advanceTime(7);
@@ -147,7 +152,7 @@ describe('alignment', () => {
     expect(screen.getByText(MOTION_WARNING)).toBeOnTheScreen();
   });
 
-  it.each([
+  test.each([
     ['parked', false],
     ['startInTurn', true],
   ])('in scenario %s stores its time and a motion warning of %s', async (scenario, isWarned) => {
@@ -158,7 +163,7 @@ describe('alignment', () => {
     expect(alignmentMotionWarn).toBe(isWarned);
   });
 
-  it('takes another 10 s after "Start again"', async () => {
+  test('takes another 10 s after "Start again"', async () => {
     await renderAlignment('startInTurn');
     await advanceTime(7);
 
@@ -168,7 +173,7 @@ describe('alignment', () => {
     expect(queryAlignment()).toBeOnTheScreen();
   });
 
-  it('turns the nose of a flat mount by 90° on a tap', async () => {
+  test('turns the nose of a flat mount by 90° on a tap', async () => {
     await renderAlignment('onTable');
     await advanceTime(1);
 
@@ -177,7 +182,7 @@ describe('alignment', () => {
     expect(screen.getByRole('button', { name: 'Nose points up' })).toBeOnTheScreen();
   });
 
-  it('keeps the screen awake', async () => {
+  test('keeps the screen awake', async () => {
     const { display } = await renderAlignment('parked');
 
     expect(display.keepAwakeTags).toContain('alignment');
@@ -185,7 +190,7 @@ describe('alignment', () => {
 });
 
 describe('landscape side', () => {
-  it('is free on the disclaimer and locked when the alignment starts', async () => {
+  test('is free on the disclaimer and locked when the alignment starts', async () => {
     const { display } = await renderApp({ scenario: 'parked' });
     expect(display.orientationLock).toBe('bothLandscapeSides');
 
@@ -193,7 +198,7 @@ describe('landscape side', () => {
     expect(display.orientationLock).toBe('currentLandscapeSide');
   });
 
-  it('is free from a motion warning until the alignment ends', async () => {
+  test('is free from a motion warning until the alignment ends', async () => {
     const { display } = await renderAlignment('startInTurn');
 
     await advanceTime(7);
@@ -202,7 +207,7 @@ describe('landscape side', () => {
     expect(display.orientationLock).toBe('currentLandscapeSide');
   });
 
-  it('is released when the phone is turned to its other side on the ground', async () => {
+  test('is released when the phone is turned to its other side on the ground', async () => {
     const { display, simulator } = await renderPanel({ scenario: 'parked' });
 
     simulator.replaceManeuvers([{ durationS: 2, mount: OTHER_LANDSCAPE_SIDE }]);
@@ -211,7 +216,7 @@ describe('landscape side', () => {
     expect(display.orientationLock).toBe('bothLandscapeSides');
   });
 
-  it('is chosen again on request when the phone is turned to its other side in flight', async () => {
+  test('is chosen again on request when the phone is turned to its other side in flight', async () => {
     const { display, simulator } = await renderPanel({ scenario: 'track360' });
     const lockCurrentLandscapeSide = jest.spyOn(display, 'lockCurrentLandscapeSide');
     simulator.replaceManeuvers([{ durationS: 2, mount: OTHER_LANDSCAPE_SIDE }]);
@@ -222,7 +227,7 @@ describe('landscape side', () => {
     expect(lockCurrentLandscapeSide).toHaveBeenCalledTimes(1);
   });
 
-  it('stays locked in inverted flight', async () => {
+  test('stays locked in inverted flight', async () => {
     const { display, simulator } = await renderPanel({ scenario: 'track360' });
     const allowBothLandscapeSides = jest.spyOn(display, 'allowBothLandscapeSides');
 

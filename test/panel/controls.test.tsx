@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { longPressAircraft, readAttitude, readPanelText, tapAircraft } from './support/readPanel';
-import { advanceTime, renderPanel } from './support/renderApp';
+import { readAttitude, readPanelText } from '../support/readPanel';
+import { advanceTime, renderPanel } from '../support/renderApp';
+import { longPressAircraft, pressButtons, tapAircraft } from '../support/userActions';
 
 function performAircraftAction(actionName) {
   const aircraft = screen.getByRole('button', { name: 'Zero the pitch' });
@@ -19,10 +20,9 @@ test.each([
   ['Edit the altimeter setting', /^Altimeter/],
 ])('"%s" opens its sheet beside the horizon', async (buttonName, sheetTitle) => {
   await renderPanel();
-  fireEvent.press(screen.getByRole('button', { name: buttonName }));
-  await advanceTime(0.25);
+  await pressButtons(buttonName);
 
-  expect(screen.getByRole('heading', { name: sheetTitle })).toBeTruthy();
+  expect(screen.getByRole('heading', { name: sheetTitle })).toBeOnTheScreen();
   expect(readAttitude()).not.toBeNull();
 });
 
@@ -30,7 +30,7 @@ test('a long press opens Quick trims and leaves the pitch zero alone', async () 
   await renderPanel({ scenario: 'parkedPitch4' });
   await longPressAircraft();
 
-  expect(screen.getByRole('heading', { name: 'Quick trims' })).toBeTruthy();
+  expect(screen.getByRole('heading', { name: 'Quick trims' })).toBeOnTheScreen();
   expect(readPanelText('pitch-trim')).toBeNull();
 });
 
@@ -53,5 +53,5 @@ test('the long-press accessibility action opens Quick trims', async () => {
   await renderPanel();
   await performAircraftAction('longpress');
 
-  expect(screen.getByRole('heading', { name: 'Quick trims' })).toBeTruthy();
+  expect(screen.getByRole('heading', { name: 'Quick trims' })).toBeOnTheScreen();
 });

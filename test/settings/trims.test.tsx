@@ -1,8 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { SCENARIOS } from '../dev/scenarios';
-import { pressButtons, readStoredState, restartApp } from './support/operateSettings';
-import { longPressAircraft, readAttitude, readDigits, tapAircraft } from './support/readPanel';
-import { advanceTime, renderPanel } from './support/renderApp';
+import { SCENARIOS } from '../../dev/scenarios';
+import { readAttitude, readDigits } from '../support/readPanel';
+import {
+  advanceTime,
+  readStoredState,
+  renderPanel,
+  restartApp,
+  waitForAlignment,
+} from '../support/renderApp';
+import { longPressAircraft, pressButtons, tapAircraft } from '../support/userActions';
 
 const ROLL_CORRECTION_ROW = /^Level roll correction, /;
 const UPRIGHT_MOUNT = { kind: 'upright', screenRotationDeg: 90 };
@@ -31,7 +37,7 @@ async function correctRoll() {
 }
 
 describe('pitch zero', () => {
-  it('acceptance check 3: a tap on the horizon centre turns 4° of pitch into 0°', async () => {
+  test('acceptance check 3: a tap on the horizon centre turns 4° of pitch into 0°', async () => {
     await renderPanel({ scenario: 'parkedPitch4' });
     expect(readAttitude().pitchDeg).toBeCloseTo(4, 0);
 
@@ -41,7 +47,7 @@ describe('pitch zero', () => {
     expect(screen.getByText('Pitch zeroed')).toBeOnTheScreen();
   });
 
-  it.each([1, 2])('is undone after a tap count of %d', async (tapCount) => {
+  test.each([1, 2])('is undone after a tap count of %d', async (tapCount) => {
     await renderPanel({ scenario: 'parkedPitch4', calibration: { pitchZeroDeg: 1 } });
     for (let tapIndex = 0; tapIndex < tapCount; tapIndex++) {
       await tapAircraft();
@@ -53,17 +59,17 @@ describe('pitch zero', () => {
     expect((await readSettledAttitude()).pitchDeg).toBeCloseTo(3, 0);
   });
 
-  it('survives a restart', async () => {
+  test('survives a restart', async () => {
     const services = await renderPanel({ scenario: 'parkedPitch4' });
     await tapAircraft();
 
     await restartApp(services, 'parkedPitch4');
-    await advanceTime(11);
+    await waitForAlignment();
 
     expect(readAttitude().pitchDeg).toBeCloseTo(0, 0);
   });
 
-  it('shows no false pitch on a 25° mount in a 45° bank', async () => {
+  test('shows no false pitch on a 25° mount in a 45° bank', async () => {
     const mount = { ...UPRIGHT_MOUNT, pitchDeg: 25 };
     const { simulator } = await renderPanel({ scenario: { flight: { mount } } });
     await tapAircraft();
@@ -76,7 +82,7 @@ describe('pitch zero', () => {
     expect(Math.abs(pitchDeg - simulator.getTruth().pitchDeg)).toBeLessThan(2);
   });
 
-  it.each([
+  test.each([
     ['Pitch zeroed in a bank', { rollDeg: 20 }],
     ['Pitch zeroed in a climb', { verticalSpeedFpm: 700 }],
     ['Pitch zeroed in a descent', { verticalSpeedFpm: -700 }],
@@ -90,7 +96,7 @@ describe('pitch zero', () => {
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
   });
 
-  it('is unchanged by a tap without a horizon', async () => {
+  test('is unchanged by a tap without a horizon', async () => {
     const services = await renderPanel({ scenario: 'noGyro', calibration: { pitchZeroDeg: 7 } });
 
     await tapAircraft();
@@ -100,7 +106,7 @@ describe('pitch zero', () => {
 });
 
 describe('Quick trims', () => {
-  it('adds the pitch slider to the tapped value', async () => {
+  test('adds the pitch slider to the tapped value', async () => {
     await renderPanel({ scenario: 'untrimmedMountParked' });
     await tapAircraft();
     await longPressAircraft();
@@ -110,7 +116,7 @@ describe('Quick trims', () => {
     expect((await readSettledAttitude()).pitchDeg).toBeCloseTo(3, 0);
   });
 
-  it('applies the magnetic offset to the heading', async () => {
+  test('applies the magnetic offset to the heading', async () => {
     await renderPanel({ scenario: 'track360' });
     const initialHeadingDeg = Number(readDigits('heading'));
     await longPressAircraft();
@@ -122,7 +128,7 @@ describe('Quick trims', () => {
     expect(Number(readDigits('heading'))).toBe((initialHeadingDeg + 20) % 360);
   });
 
-  it('writes to storage once for a drag', async () => {
+  test('writes to storage once for a drag', async () => {
     const { keyValueStorage } = await renderPanel({ scenario: 'parked' });
     await longPressAircraft();
     const setItem = jest.spyOn(keyValueStorage, 'setItem');
@@ -133,7 +139,7 @@ describe('Quick trims', () => {
     expect(setItem).toHaveBeenCalledTimes(1);
   });
 
-  it('resets every trim, and undoes the reset', async () => {
+  test('resets every trim, and undoes the reset', async () => {
     const calibration = { pitchZeroDeg: 4, rollOffsetDeg: 2, magHeadingOffsetDeg: -5 };
     const services = await renderPanel({ scenario: 'parked', calibration });
     await longPressAircraft();
@@ -150,7 +156,7 @@ describe('Quick trims', () => {
 });
 
 describe('level roll correction', () => {
-  it('measures for 3 s after the confirmation', async () => {
+  test('measures for 3 s after the confirmation', async () => {
     await renderPanel({ scenario: 'onTable' });
     await longPressAircraft();
 
@@ -163,7 +169,7 @@ describe('level roll correction', () => {
     expect(screen.getByText(/^Roll corrected by/)).toBeOnTheScreen();
   });
 
-  it.each([
+  test.each([
     ['flat', { ...FLAT_MOUNT, rollDeg: 3 }],
     ['leaning', { ...UPRIGHT_MOUNT, rollDeg: -4, pitchDeg: 25 }],
   ])('levels the horizon of a tilted %s mount', async (_, mount) => {
@@ -175,7 +181,7 @@ describe('level roll correction', () => {
     expect(Math.abs((await readSettledAttitude()).rollDeg)).toBeLessThan(0.2);
   });
 
-  it.each([0, 90, 180, 270])(
+  test.each([0, 90, 180, 270])(
     'measured flat, removes a sensor bias when upright at a screen rotation of %d°',
     async (screenRotationDeg) => {
       const sensorErrors = { accelerometerBiasG: [0.025, -0.04, 0] };
@@ -185,13 +191,13 @@ describe('level roll correction', () => {
 
       const mount = { kind: 'upright', screenRotationDeg };
       await restartApp(services, createParkedScenario(mount, sensorErrors));
-      await advanceTime(11);
+      await waitForAlignment();
 
       expect(Math.abs(readAttitude().rollDeg)).toBeLessThan(0.3);
     },
   );
 
-  it.each([
+  test.each([
     ['The device moved', { durationS: 9, rollDeg: 6, rollRateDegPerS: 2 }, 0],
     ['The device is not level', { durationS: 9, rollDeg: 13 }, 5],
   ])('says "%s" and stores nothing', async (expectedMessage, maneuver, delayS) => {
@@ -205,7 +211,7 @@ describe('level roll correction', () => {
     expect(readStoredState(services, 'calibration').levelTilt).toBeNull();
   });
 
-  it('is refused in flight', async () => {
+  test('is refused in flight', async () => {
     await renderPanel({ scenario: 'track360' });
     await longPressAircraft();
 
@@ -215,7 +221,7 @@ describe('level roll correction', () => {
     expect(screen.queryByRole('button', { name: 'Start' })).toBeNull();
   });
 
-  it('stores nothing when it is cancelled', async () => {
+  test('stores nothing when it is cancelled', async () => {
     const services = await renderPanel({ scenario: 'onTable' });
     await longPressAircraft();
     await pressButtons(ROLL_CORRECTION_ROW, 'Start');
