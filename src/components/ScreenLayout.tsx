@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSheetPlacement } from '../hooks/useSheetPlacement';
+import { usePaletteStyles } from '../theme/PaletteContext';
+import type { Palette } from '../theme/palettes';
 import { AppText } from './AppText';
 import { HorizonChip } from './HorizonChip';
 import { IconButton } from './IconButton';
@@ -20,6 +22,7 @@ export interface ScreenLayoutProps {
 /** The frame of every screen above the panel: back button, title and live horizon chip. */
 export function ScreenLayout({ title, children, headerActions, sheet }: ScreenLayoutProps) {
   const { t } = useTranslation();
+  const styles = usePaletteStyles(buildStyles);
   const navigation = useNavigation();
   const placement = useSheetPlacement();
   const insets = useSafeAreaInsets();
@@ -41,7 +44,10 @@ export function ScreenLayout({ title, children, headerActions, sheet }: ScreenLa
             {coveredWidth === 0 && headerActions}
             <HorizonChip />
           </View>
-          {children}
+          <View style={styles.fill}>
+            {children}
+            {sheet && <View style={styles.scrim} />}
+          </View>
         </View>
       </SafeAreaView>
       {sheet}
@@ -49,8 +55,11 @@ export function ScreenLayout({ title, children, headerActions, sheet }: ScreenLa
   );
 }
 
-const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  column: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: 1120, paddingHorizontal: 16 },
-  header: { flexDirection: 'row', alignItems: 'center', gap: 10, paddingVertical: 10 },
-});
+function buildStyles(palette: Palette) {
+  return StyleSheet.create({
+    fill: { flex: 1 },
+    column: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: 1120, paddingHorizontal: 16 },
+    header: { flexDirection: 'row', alignItems: 'center', gap: 10, paddingVertical: 10 },
+    scrim: { position: 'absolute', inset: 0, backgroundColor: palette.background, opacity: 0.7 },
+  });
+}

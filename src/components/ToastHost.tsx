@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { useRuntime } from '../hooks/useRuntime';
@@ -13,11 +13,14 @@ import { PillButton } from './PillButton';
 
 const BRIEF_DURATION_MS = 3000;
 const EXTENDED_DURATION_MS = 7000;
+const EDGE_MARGIN = 8;
+/** Half the width of the panel's heading readout on a tablet. */
+const CENTER_CLEARANCE = 64;
 
 /** Shows the toast store's current toast above every screen. */
 export function ToastHost() {
   const styles = usePaletteStyles(buildStyles);
-  const insets = useSafeAreaInsets();
+  const placementStyle = useToastPlacement();
   const { toast, dismissToast } = useStore(useRuntime().toastStore);
 
   useEffect(() => {
@@ -31,7 +34,7 @@ export function ToastHost() {
   if (toast === null) return null;
   const { message, isCaution, action } = toast;
   return (
-    <View style={[styles.container, { bottom: insets.bottom + 6 }]}>
+    <View style={[styles.container, placementStyle]}>
       <View role="alert" style={[styles.toast, isCaution && styles.cautionToast]}>
         {isCaution && <Icon name="warning-outline" size={18} color="cautionFlag" />}
         <AppText variant="button" style={styles.message}>
@@ -52,13 +55,20 @@ export function ToastHost() {
   );
 }
 
+/** In landscape the toast covers the panel's clock and leaves the heading readable. */
+function useToastPlacement() {
+  const { width, height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const corner = { left: insets.left + EDGE_MARGIN, bottom: insets.bottom + 4 };
+  return width > height
+    ? ({ ...corner, right: width / 2 + CENTER_CLEARANCE, alignItems: 'flex-start' } as const)
+    : ({ ...corner, right: insets.right + EDGE_MARGIN, alignItems: 'center' } as const);
+}
+
 function buildStyles(palette: Palette) {
   return StyleSheet.create({
     container: {
       position: 'absolute',
-      left: 16,
-      right: 16,
-      alignItems: 'center',
       pointerEvents: 'box-none',
     },
     toast: {
@@ -66,14 +76,14 @@ function buildStyles(palette: Palette) {
       borderColor: palette.textSecondary,
       flexDirection: 'row',
       alignItems: 'center',
-      gap: 10,
+      gap: 8,
       minHeight: TOUCH_TARGET_SIZE,
       maxWidth: 520,
-      paddingHorizontal: 18,
+      paddingHorizontal: 14,
       paddingVertical: 3,
     },
     cautionToast: { borderColor: palette.cautionFlag },
     message: { flexShrink: 1 },
-    action: { marginRight: -15 },
+    action: { marginRight: -11, paddingHorizontal: 14 },
   });
 }
