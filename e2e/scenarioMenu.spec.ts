@@ -3,7 +3,9 @@ import { openApp } from './support/preview';
 
 const MENU_NAME = { name: 'Simulator scenarios' };
 
-test('choosing a scenario closes the menu and records the scenario in the URL', async ({ page }) => {
+test('choosing a scenario closes the menu and records the scenario in the URL', async ({
+  page,
+}) => {
   await page.goto('/');
   await page.getByRole('button', MENU_NAME).click();
   await page.getByRole('button', { name: 'GPS lost' }).click();

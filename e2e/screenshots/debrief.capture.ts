@@ -44,7 +44,9 @@ async function freezeProgress(page) {
       const percentage = document.querySelector('[role=progressbar]')?.ariaValueNow;
       // A yield's callback is a promise's own resolve function.
       const isYield = delayMs === 0 && String(callback).includes('[native code]');
-      return isYield && percentage > 30 ? 0 : setTimeout(callback, delayMs);
+      if (!isYield || !(percentage > 30)) return setTimeout(callback, delayMs);
+      window.setTimeout = setTimeout;
+      return 0;
     };
   });
 }

@@ -16,6 +16,9 @@ export async function findAccessibilityViolations(page) {
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
     .exclude('iframe')
+    // Tape and ladder labels fade out at their edges by design.
+    .exclude('[data-testid$=-label]')
+    .exclude('[data-testid=pitch-ladder]')
     .withRules(AXE_RULES)
     .analyze();
   const ruleViolations = violations.flatMap(({ id, nodes }) =>
