@@ -74,7 +74,7 @@ test('keeps every row across chunk boundaries', async () => {
   expect(rows.map(({ t }) => t)).toEqual(Array.from({ length: 2000 }, (_, index) => index * 100));
 });
 
-test.each(['2', '200,37.46', '200,,,,,,,,,,,,,-', '\0\0\0\0'])(
+test.each(['2', '200,37.46', '200,,,,,,,,,,,,,-', '\0\0\0\0', '200,,,,,,,,,,,,,1.\0\0'])(
   'drops the truncated last line %j',
   async (lastLine) => {
     expect(await readRows(CLEAN_TEXT + lastLine)).toHaveLength(2);

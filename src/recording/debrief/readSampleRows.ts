@@ -61,7 +61,9 @@ class ChunkParser {
     const { unterminatedText, delimiter } = this;
     const [fields = []] = Papa.parse<string[]>(unterminatedText, { delimiter }).data;
     const hasEveryField = fields.length >= (this.rowParser?.fieldCount ?? SAMPLE_COLUMNS.length);
-    if (hasEveryField && !unterminatedText.endsWith('-')) this.parseLines(unterminatedText);
+    // A kill can cut the last field after its sign, and a power failure can leave zero bytes.
+    const isLastFieldTruncated = /[-\0]$/.test(unterminatedText);
+    if (hasEveryField && !isLastFieldTruncated) this.parseLines(unterminatedText);
   }
 
   private parseLines(text: string): void {
