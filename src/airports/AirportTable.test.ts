@@ -103,6 +103,11 @@ describe('findVariationDeg', () => {
     expect(findVariationDeg(offshore, table)).toBe(nearestAirport.magVarDeg);
   });
 
+  test('is within 1° of the 3.0° that a Garmin G1000 logged over Switzerland in 2022', () => {
+    const variationDeg = findVariationDeg({ latitudeDeg: 47.09, longitudeDeg: 7.85 }, table);
+    expect(Math.abs(variationDeg - 3)).toBeLessThan(1);
+  });
+
   test("is the model's beyond 100 NM from any airport", () => {
     expect(findVariationDeg(MID_PACIFIC, table)).toBe(computeModelVariationDeg(MID_PACIFIC));
   });

@@ -1,12 +1,22 @@
 import { screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../dev/fakes/createFakeServices';
 import { FakeSharingService } from '../../dev/fakes/FakeSharingService';
-import { advanceTime, renderApp, renderPanel } from '../support/renderApp';
+import {
+  advanceTime,
+  readStoredState,
+  renderApp,
+  renderPanel,
+  waitForAlignment,
+} from '../support/renderApp';
 import { openRecordings, pressButtons } from '../support/userActions';
 import { ANDROID, createServicesWithRecordings, PARKED } from './recordingHarness';
 
 function findFile(files, extension) {
   return files.listFilePaths().find((path) => path.endsWith(extension));
+}
+
+function readIndex(services) {
+  return readStoredState(services, 'recordings').recordings;
 }
 
 function countRows({ documentFiles }) {
@@ -21,6 +31,7 @@ test('acceptance check 8: ten seconds give one complete recording of about 100 r
   await pressButtons('Stop recording');
   await openRecordings();
 
+  expect(readIndex(services)).toMatchObject([{ state: 'complete', stopReason: 'user' }]);
   expect(screen.getAllByText('Stopped by you')).toHaveLength(1);
   expect(screen.getByText(/^Flight near \w+$/)).toBeOnTheScreen();
   expect(screen.getByText(/^\d\d:\d\d UTC · 10 s · \d+ kB$/)).toBeOnTheScreen();
@@ -29,19 +40,34 @@ test('acceptance check 8: ten seconds give one complete recording of about 100 r
 });
 
 test('acceptance check 9: 3.5 g for 0.3 s stops the recording with the G limit', async () => {
-  const { simulator } = await renderPanel({ scenario: 'track360' });
+  const services = await renderPanel({ scenario: 'track360' });
   await pressButtons('Start recording');
-  simulator.replaceManeuvers([
+  services.simulator.replaceManeuvers([
     { durationS: 1 },
     { durationS: 0.3, gustLoadG: 2.5 },
     { durationS: 9 },
   ]);
   await advanceTime(2);
+  expect(readIndex(services)).toMatchObject([{ state: 'complete', stopReason: 'gLimit' }]);
   expect(screen.getByText(/G limit exceeded/)).toBeOnTheScreen();
   await openRecordings();
 
   expect(screen.getByText('G limit')).toBeOnTheScreen();
   expect(screen.getByText('3.5 g')).toBeOnTheScreen();
+});
+
+test('acceptance check 10: on iOS the documents directory holds the CSV and audio', async () => {
+  const { documentFiles } = await renderPanel({ scenario: 'track360' });
+
+  await pressButtons('Start recording');
+  await advanceTime(2);
+  await pressButtons('Stop recording');
+
+  expect(documentFiles.listFilePaths()).toEqual([
+    expect.stringMatching(/Z Flight near \w+\/.* audio 1\.aac$/),
+    expect.stringMatching(/Z Flight near \w+\/.*\.csv$/),
+    expect.stringMatching(/Z Flight near \w+\/.*\.jsonl$/),
+  ]);
 });
 
 test('acceptance check 10: on Android the chosen directory receives the CSV and audio', async () => {
@@ -80,6 +106,29 @@ test('acceptance check 12: a confirmed delete empties the list and the directory
 
   expect(screen.getByText('No recordings yet — tap the red circle on the panel')).toBeOnTheScreen();
   expect(services.documentFiles.listFilePaths()).toEqual([]);
+});
+
+test('acceptance check 12: on Android a confirmed delete also removes the copy', async () => {
+  const services = createServicesWithRecordings(['Circuits'], ANDROID);
+  await renderPanel({ services });
+  await openRecordings();
+  await pressButtons('Choose folder');
+  expect(services.externalDirectory.files.listFilePaths()).toHaveLength(3);
+
+  await pressButtons('Delete Circuits', 'Delete');
+
+  expect(services.externalDirectory.files.listFilePaths()).toEqual([]);
+});
+
+test('the recording continues through a realignment', async () => {
+  const services = await renderPanel({ scenario: 'parked' });
+  await pressButtons('Start recording', 'Settings', 'Realign');
+
+  await waitForAlignment();
+  await pressButtons('Stop recording');
+
+  expect(readIndex(services)).toMatchObject([{ state: 'complete', stopReason: 'user' }]);
+  expect(countRows(services)).toBeGreaterThanOrEqual(110);
 });
 
 test('the recording continues under Recordings, where it is marked and protected', async () => {

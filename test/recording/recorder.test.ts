@@ -1,3 +1,4 @@
+import { SCENARIOS } from '../../dev/scenarios';
 import {
   advanceClock,
   CRUISING,
@@ -13,6 +14,10 @@ async function recordFlight(durationS, scenario = CRUISING) {
   await app.toggleRecording(durationS);
   await app.toggleRecording();
   return app;
+}
+
+function createVibrationScenario(vibrationAmplitudeG, vibrationFrequencyHz) {
+  return { flight: { sensorErrors: { vibrationAmplitudeG, vibrationFrequencyHz } } };
 }
 
 describe('rows', () => {
@@ -114,8 +119,8 @@ describe('metadata', () => {
 });
 
 describe('automatic stop', () => {
-  async function recordGust(gustLoadG, durationS) {
-    const app = await launchAlignedRuntime();
+  async function recordGust(gustLoadG, durationS, scenario = CRUISING) {
+    const app = await launchAlignedRuntime(scenario);
     await app.toggleRecording(1.5);
     app.services.simulator.replaceManeuvers([{ durationS, gustLoadG }, { durationS: 9 }]);
     await advanceClock(1);
@@ -135,6 +140,27 @@ describe('automatic stop', () => {
 
   test('one 4 g sample does not stop the recording', async () => {
     expect((await recordGust(3, 0.01)).getRecorderState().status).toBe('recording');
+  });
+
+  test.each([40, 99.8])(
+    'field case: 0.5 g at %d Hz does not stop the recording',
+    async (frequencyHz) => {
+      const app = await recordFlight(10, createVibrationScenario(0.5, frequencyHz));
+
+      expect(app.getRecordings()).toMatchObject([{ stopReason: 'user' }]);
+    },
+  );
+
+  test('vibration does not restart the 0.2 s of the G limit', async () => {
+    const app = await recordGust(2.5, 0.4, createVibrationScenario(1, 40));
+
+    expect(app.getRecordings()).toMatchObject([{ stopReason: 'gLimit' }]);
+  });
+
+  test('lifting the device into its mount does not stop the recording', async () => {
+    const app = await recordFlight(20, SCENARIOS.deviceMoved);
+
+    expect(app.getRecordings()).toMatchObject([{ stopReason: 'user' }]);
   });
 
   test('storage below 100 MB stops the recording and says so', async () => {
