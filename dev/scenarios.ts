@@ -29,8 +29,8 @@ const PARKED_AT_PALO_ALTO: Partial<InitialState> = {
   isOnGround: true,
 };
 
-const FLAT_MOUNT: SimulatedMount = { kind: 'flat', screenRotationDeg: 90 };
-const UPRIGHT_MOUNT: SimulatedMount = { kind: 'upright', screenRotationDeg: 90 };
+export const FLAT_MOUNT: SimulatedMount = { kind: 'flat', screenRotationDeg: 90 };
+export const UPRIGHT_MOUNT: SimulatedMount = { kind: 'upright', screenRotationDeg: 90 };
 const LEANING_MOUNT: SimulatedMount = { ...UPRIGHT_MOUNT, pitchDeg: 25 };
 const LEVEL_OFF: Maneuver = { durationS: 20 };
 

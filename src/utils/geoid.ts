@@ -1,6 +1,7 @@
 import type { GeoPosition } from '../estimation/samples';
 import { wrapDegrees360 } from './angles';
 import geoidGrid from './generated/geoidGrid.json';
+import { interpolateLinearly } from './numbers';
 
 /**
  * Returns the height of mean sea level above the WGS84 ellipsoid, interpolated in a 1° EGM96 grid.
@@ -26,8 +27,4 @@ function getRowHeightM(rowIndex: number, longitudeDeg: number): number {
     columnPosition - westColumnIndex,
   );
   return encodedHeight - geoidGrid.offsetM;
-}
-
-function interpolateLinearly(start: number, end: number, fraction: number): number {
-  return start + (end - start) * fraction;
 }

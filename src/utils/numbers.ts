@@ -2,3 +2,7 @@ export function clampNumber(value: number, minimum: number, maximum: number): nu
   'worklet';
   return Math.min(Math.max(value, minimum), maximum);
 }
+
+export function interpolateLinearly(start: number, end: number, fraction: number): number {
+  return start + (end - start) * fraction;
+}

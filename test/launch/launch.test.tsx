@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../dev/fakes/createFakeServices';
+import { UPRIGHT_MOUNT } from '../../dev/scenarios';
 import { readAttitude } from '../support/readPanel';
 import {
   advanceTime,
@@ -12,7 +13,7 @@ import { pressButtons } from '../support/userActions';
 
 const MOTION_WARNING = 'Motion detected — alignment may be off';
 const SENSOR_NAMES = ['gyro', 'accelerometer', 'magnetometer', 'barometer', 'gps'];
-const OTHER_LANDSCAPE_SIDE = { kind: 'upright', screenRotationDeg: 90, rollDeg: 180 };
+const OTHER_LANDSCAPE_SIDE = { ...UPRIGHT_MOUNT, rollDeg: 180 };
 
 const queryPanel = () => screen.queryByTestId('instrument-panel');
 const queryAlignment = () => screen.queryByRole('heading', { name: 'Hold the device still' });

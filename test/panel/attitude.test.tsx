@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { UPRIGHT_MOUNT } from '../../dev/scenarios';
 import {
   getPanelElements,
   isDrawn,
@@ -109,7 +110,7 @@ describe('pitch zero', () => {
   test('a leaning mount on the ground shows the hint instead of an upset', async () => {
     const flight = {
       initialState: { speedKt: 0, isOnGround: true },
-      mount: { kind: 'upright', screenRotationDeg: 90, pitchDeg: -35 },
+      mount: { ...UPRIGHT_MOUNT, pitchDeg: -35 },
     };
     await renderPanel({ scenario: { flight } });
 
@@ -135,7 +136,7 @@ describe('pitch zero', () => {
   });
 
   test('in flight SET PITCH ZERO replaces the chevrons', async () => {
-    const mount = { kind: 'upright', screenRotationDeg: 90, pitchDeg: -25 };
+    const mount = { ...UPRIGHT_MOUNT, pitchDeg: -25 };
     await renderPanel({ scenario: { flight: { mount } } });
     await advanceTime(15);
 

@@ -56,7 +56,8 @@ async function createInitialState() {
   return { rootDirectory, storedItems: services.keyValueStorage.items, killed, toRename, toDelete };
 }
 
-function succeeds(operation) {
+/** Returns whether `operation` succeeded. */
+function tryOperation(operation) {
   try {
     operation();
     return true;
@@ -77,8 +78,8 @@ async function runEveryOperation(services, initial) {
   app.recorder.stopRecording('user');
   await advanceClock(0);
 
-  const isRenamed = succeeds(() => app.library.renameRecording(initial.toRename.id, 'Renamed'));
-  const isDeleted = succeeds(() => app.deleteRecording(initial.toDelete.id));
+  const isRenamed = tryOperation(() => app.library.renameRecording(initial.toRename.id, 'Renamed'));
+  const isDeleted = tryOperation(() => app.deleteRecording(initial.toDelete.id));
   await advanceClock(0);
   return { recordingId, startMs, stopMs, isRenamed, isDeleted };
 }

@@ -1,14 +1,15 @@
 import { createStore } from 'zustand/vanilla';
 import { createFakeServices } from '../../dev/fakes/createFakeServices';
 import { writeSampleRecording } from '../../dev/fakes/writeSampleRecording';
+import { SCENARIOS } from '../../dev/scenarios';
 import { readSampleRows } from '../../src/recording/debrief/readSampleRows';
 import { readRecordingMetadata } from '../../src/recording/format/recordingMetadata';
 import { connectSettings } from '../../src/runtime/connectSettings';
 import { createCoreRuntime } from '../../src/runtime/coreRuntime';
 import { createRecordingRuntime } from '../../src/runtime/recordingRuntime';
 
-export const PARKED = { flight: { initialState: { speedKt: 0, isOnGround: true } } };
-export const CRUISING = { flight: {} };
+export const PARKED = SCENARIOS.parked;
+export const CRUISING = SCENARIOS.track360;
 export const ANDROID = { ...PARKED, recordingStorage: 'android' };
 
 const NO_AIRPORTS = { stateStore: createStore(() => ({ table: null, ownship: null })) };

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { SCENARIOS } from '../../dev/scenarios';
+import { FLAT_MOUNT, SCENARIOS, UPRIGHT_MOUNT } from '../../dev/scenarios';
 import { readAttitude, readDigits } from '../support/readPanel';
 import {
   advanceTime,
@@ -11,8 +11,6 @@ import {
 import { longPressAircraft, pressButtons, tapAircraft } from '../support/userActions';
 
 const ROLL_CORRECTION_ROW = /^Level roll correction, /;
-const UPRIGHT_MOUNT = { kind: 'upright', screenRotationDeg: 90 };
-const FLAT_MOUNT = { kind: 'flat', screenRotationDeg: 90 };
 const SETTLING_DURATION_S = 1;
 
 function createParkedScenario(mount, sensorErrors = {}) {

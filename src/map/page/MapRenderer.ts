@@ -21,7 +21,7 @@ import { projectPosition } from './projection';
 const RING_RADIUS_FRACTION = 0.3;
 const OWNSHIP_Y_FRACTIONS = { northUp: 0.55, headingUp: 0.67 };
 /** Where the grid is drawn before there is any position. */
-const NULL_ISLAND: GeoPosition = { latitudeDeg: 0, longitudeDeg: 0 };
+const DEFAULT_CENTER: GeoPosition = { latitudeDeg: 0, longitudeDeg: 0 };
 
 export class MapRenderer {
   private readonly baseMap = new BaseMap();
@@ -72,7 +72,7 @@ export class MapRenderer {
     const [widthPx = 0, heightPx = 0] = this.map.getSize() ?? [];
     if (this.scene === null || widthPx * heightPx === 0) return;
     const { appearance, ownship } = this.scene;
-    const center = this.scene.center ?? NULL_ISLAND;
+    const center = this.scene.center ?? DEFAULT_CENTER;
     const resolution = this.updateView(this.scene, center, [widthPx, heightPx]);
 
     this.baseMap.tileLayer.setVisible(this.scene.center !== null);

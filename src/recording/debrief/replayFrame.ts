@@ -5,6 +5,7 @@ import type {
   SpeedState,
 } from '../../estimation/flightState';
 import { wrapDegrees180, wrapDegrees360 } from '../../utils/angles';
+import { interpolateLinearly } from '../../utils/numbers';
 import type { SampleRow } from '../format/sampleRow';
 import type { PlotQuantity } from './FlightAnalyzer';
 import { getAltitudeSource, getAttitudeStatus, type FlightLog } from './flightLog';
@@ -75,7 +76,9 @@ function interpolateRow({ samples }: FlightLog, timeMs: number): SampleRow | nul
   const result = { ...row };
   for (const column of LINEAR_COLUMNS) {
     const [start, end] = [row[column], nextRow[column]];
-    if (start !== null && end !== null) result[column] = start + (end - start) * fraction;
+    if (start !== null && end !== null) {
+      result[column] = interpolateLinearly(start, end, fraction);
+    }
   }
   if (row.rollDeg !== null && nextRow.rollDeg !== null) {
     result.rollDeg = wrapDegrees180(interpolateAngle(row.rollDeg, nextRow.rollDeg, fraction));

@@ -1,3 +1,4 @@
+import { interpolateLinearly } from '../../utils/numbers';
 import { yieldToEventLoop } from '../../utils/yieldToEventLoop';
 
 /** Observes and cancels a computation that runs in chunks. */
@@ -25,6 +26,6 @@ export function createStepOptions(
   return {
     signal,
     onProgress: (progress) =>
-      onProgress?.(startProgress + progress * (endProgress - startProgress)),
+      onProgress?.(interpolateLinearly(startProgress, endProgress, progress)),
   };
 }

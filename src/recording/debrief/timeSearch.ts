@@ -19,10 +19,6 @@ export function findChangeAt<Change extends { readonly t: number }>(
   changes: readonly Change[],
   timeMs: number,
 ): Change | undefined {
-  return changes[
-    Math.max(
-      findIndexAt(changes.length, (index) => changes[index].t, timeMs),
-      0,
-    )
-  ];
+  const changeIndex = findIndexAt(changes.length, (index) => changes[index].t, timeMs);
+  return changes[Math.max(changeIndex, 0)];
 }

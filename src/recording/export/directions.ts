@@ -13,7 +13,10 @@ export function getVariationDeg(metadata: RecordingMetadata, row: PositionedRow)
 }
 
 /** Not wrapped. Null without the metadata file, which alone tells a heading's reference. */
-export function getHeadingTrueDeg(metadata: RecordingMetadata, row: PositionedRow): number | null {
+export function getRecordedHeadingTrueDeg(
+  metadata: RecordingMetadata,
+  row: PositionedRow,
+): number | null {
   const reference = findChangeAt(metadata.settingsChanges, row.t)?.settings.headingRef;
   if (row.headingDeg === null || reference === undefined) return null;
   return row.headingDeg + (reference === 'magnetic' ? getVariationDeg(metadata, row) : 0);

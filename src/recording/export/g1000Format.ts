@@ -5,7 +5,7 @@ import { getPosition, hasPosition, type PositionedRow } from '../debrief/rowValu
 import { findChangeAt } from '../debrief/timeSearch';
 import { formatField } from '../format/sampleRow';
 import { cacheByLocation } from './cacheByLocation';
-import { getHeadingTrueDeg, getVariationDeg } from './directions';
+import { getRecordedHeadingTrueDeg, getVariationDeg } from './directions';
 import { formatRowTime, type ExportedFlight, type ExportFormat } from './exportFormat';
 
 /** Some readers go by position, so the columns up to TRK keep a G1000's order, filled or not. */
@@ -84,7 +84,7 @@ function formatFields(flight: ExportedFlight, row: PositionedRow): Fields {
     // The ball moves against the lateral acceleration.
     LatAc: formatField(row.slipG === null ? null : -row.slipG, 2),
     NormAc: formatField(row.gLoad === null ? null : row.gLoad - 1, 2),
-    HDG: formatMagneticDirection(getHeadingTrueDeg(metadata, row), variationDeg),
+    HDG: formatMagneticDirection(getRecordedHeadingTrueDeg(metadata, row), variationDeg),
     TRK: formatMagneticDirection(row.trackDeg, variationDeg),
     AltGPS: formatFeet(getEllipsoidHeightM(row)),
     TAS: formatField(row.iasEstKt, 0),

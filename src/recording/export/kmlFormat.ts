@@ -1,6 +1,6 @@
 import { wrapDegrees360 } from '../../utils/angles';
 import type { PositionedRow } from '../debrief/rowValues';
-import { getHeadingTrueDeg } from './directions';
+import { getRecordedHeadingTrueDeg } from './directions';
 import { formatRowTime, type ExportedFlight, type ExportFormat } from './exportFormat';
 import { splitTrackSegments } from './trackSegments';
 import { escapeXmlText, XML_DECLARATION } from './xmlText';
@@ -58,7 +58,7 @@ function* generateTrack(flight: ExportedFlight, rows: readonly PositionedRow[]):
 
 /** Heading, tilt and roll. In KML a positive tilt lowers the nose and a positive roll the left wing. */
 function formatAngles(flight: ExportedFlight, row: PositionedRow): string {
-  const headingDeg = getHeadingTrueDeg(flight.metadata, row) ?? row.trackDeg;
+  const headingDeg = getRecordedHeadingTrueDeg(flight.metadata, row) ?? row.trackDeg;
   if (headingDeg === null || row.pitchDeg === null || row.rollDeg === null) return '';
   return [wrapDegrees360(headingDeg), -row.pitchDeg, -row.rollDeg]
     .map((angleDeg) => angleDeg.toFixed(1))

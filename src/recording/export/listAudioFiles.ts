@@ -1,5 +1,5 @@
 import type { FileStorage } from '../../services/recordingServices';
-import { isAudioFileName } from '../format/fileNames';
+import { getAudioMimeType, isAudioFileName } from '../format/fileNames';
 import { listRecordingFiles } from '../format/recordingDirectory';
 import { readRecordingMetadata } from '../format/recordingMetadata';
 import type { Recording } from '../recording';
@@ -17,6 +17,8 @@ export function listAudioFiles(files: FileStorage, recording: Recording): AudioF
   const unlistedFiles = listRecordingFiles(files, recording)
     .filter((path) => isAudioFileName(path) && files.getFileSize(path) !== 0)
     .filter((path) => !audioSegments.some(({ filePath }) => filePath === path))
-    .map((filePath) => ({ filePath, mimeType: 'audio/*', startMs: null }));
+    // The paths differ only in their segment number, so this puts 9 before 10.
+    .sort((first, second) => first.length - second.length)
+    .map((filePath) => ({ filePath, mimeType: getAudioMimeType(filePath), startMs: null }));
   return [...audioSegments, ...unlistedFiles];
 }

@@ -1,4 +1,5 @@
 import { RADIANS_PER_DEGREE, wrapDegrees180 } from '../../utils/angles';
+import { clampNumber } from '../../utils/numbers';
 
 export const OUTLINE_BOX_SIZE = 100;
 const MAXIMUM_KEPT_POINT_COUNT = 512;
@@ -89,6 +90,6 @@ function computeDistanceToSegment(point: Point, start: Point, end: Point): numbe
   const offsetY = point[1] - start[1];
   const squaredLength = segmentX * segmentX + segmentY * segmentY;
   const projection = (offsetX * segmentX + offsetY * segmentY) / (squaredLength || 1);
-  const fraction = Math.min(Math.max(projection, 0), 1);
+  const fraction = clampNumber(projection, 0, 1);
   return Math.hypot(offsetX - fraction * segmentX, offsetY - fraction * segmentY);
 }

@@ -19,16 +19,16 @@ export function sanitizeFileName(name: string): string {
 
 /** For example "2027-01-10 1742Z Steep turns". It also suits an exported file. */
 export function formatRecordingFileName(startedAt: string, name: string): string {
-  const startMinute = `${formatStartTime(startedAt).slice(0, -3)}Z`;
+  const startMinute = `${formatFileStem(startedAt).slice(0, -3)}Z`;
   return `${startMinute} ${sanitizeFileName(name)}`.trimEnd();
 }
 
-export function getDataFileName(startedAt: string): string {
-  return `${formatStartTime(startedAt)}.csv`;
+export function getDataFilePath(directoryPath: string, startedAt: string): string {
+  return `${directoryPath}/${formatFileStem(startedAt)}.csv`;
 }
 
-export function getMetadataFileName(startedAt: string): string {
-  return `${formatStartTime(startedAt)}.jsonl`;
+export function getMetadataFilePath(directoryPath: string, startedAt: string): string {
+  return `${directoryPath}/${formatFileStem(startedAt)}.jsonl`;
 }
 
 /** `segmentNumber` starts at 1. The extension is that of `capturePath`. */
@@ -38,7 +38,7 @@ export function getAudioFileName(
   capturePath: string,
 ): string {
   const extension = capturePath.slice(capturePath.lastIndexOf('.'));
-  return `${formatStartTime(startedAt)} audio ${segmentNumber}${extension}`;
+  return `${formatFileStem(startedAt)} audio ${segmentNumber}${extension}`;
 }
 
 /** Returns the ISO start time in the name of a recording's file, or null for any other file. */
@@ -51,11 +51,15 @@ export function parseStartTime(fileName: string): string | null {
 }
 
 export function isFileOfRecording(fileName: string, startedAt: string): boolean {
-  return fileName.startsWith(formatStartTime(startedAt)) && RECORDING_FILE_NAME.test(fileName);
+  return fileName.startsWith(formatFileStem(startedAt)) && RECORDING_FILE_NAME.test(fileName);
 }
 
 export function isAudioFileName(fileName: string): boolean {
   return /\.(aac|caf)$/.test(fileName);
+}
+
+export function getAudioMimeType(fileName: string): string {
+  return fileName.endsWith('.caf') ? 'audio/x-caf' : 'audio/aac';
 }
 
 export function getDirectoryPath(filePath: string): string {
@@ -63,6 +67,6 @@ export function getDirectoryPath(filePath: string): string {
 }
 
 /** For example "2027-01-10 174208Z". */
-function formatStartTime(startedAt: string): string {
+function formatFileStem(startedAt: string): string {
   return `${startedAt.slice(0, 10)} ${startedAt.slice(11, 19).replace(/:/g, '')}Z`;
 }

@@ -2,7 +2,7 @@ import type { FileStorage } from '../../services/recordingServices';
 import type { Recording } from '../recording';
 import {
   formatRecordingFileName,
-  getDataFileName,
+  getDataFilePath,
   getDirectoryPath,
   isFileOfRecording,
 } from './fileNames';
@@ -22,7 +22,7 @@ export function createUnfinishedRecording(
     state: 'recording',
     stopReason: null,
     peakG: null,
-    dataFilePath: `${directoryPath}/${getDataFileName(startedAt)}`,
+    dataFilePath: getDataFilePath(directoryPath, startedAt),
     audioFilePath: null,
     sizeBytes: 0,
     trackOutline: '',

@@ -1,12 +1,13 @@
 import type { FileStorage } from '../../services/recordingServices';
 import type { Recording } from '../recording';
-import { getDirectoryPath, getMetadataFileName } from './fileNames';
+import { getAudioMimeType, getMetadataFilePath } from './fileNames';
 import {
   formatEventLines,
   parseEventLines,
   type MetadataEvent,
   type MetadataEventOf,
 } from './metadataEvents';
+import { getRecordingDirectory } from './recordingDirectory';
 
 const NEWLINE_BYTE = 0x0a;
 
@@ -32,12 +33,12 @@ export interface RecordingMetadata {
 
 /** Returns empty lists if the user has deleted the metadata file. */
 export function readRecordingMetadata(files: FileStorage, recording: Recording): RecordingMetadata {
-  const directoryPath = getDirectoryPath(recording.dataFilePath);
+  const directoryPath = getRecordingDirectory(recording);
   const events = readMetadataEvents(files, directoryPath, recording.startedAt);
   const audioEnds = selectEvents(events, 'audioEnd');
   const audioSegments = selectEvents(events, 'audioStart').map(({ t, fileName }) => ({
     filePath: `${directoryPath}/${fileName}`,
-    mimeType: fileName.endsWith('.caf') ? 'audio/x-caf' : 'audio/aac',
+    mimeType: getAudioMimeType(fileName),
     startMs: t,
     endMs: audioEnds.find((audioEnd) => audioEnd.fileName === fileName)?.t ?? null,
   }));
@@ -53,16 +54,16 @@ export function readMetadataEvents(
   directoryPath: string,
   startedAt: string,
 ): MetadataEvent[] {
-  const filePath = `${directoryPath}/${getMetadataFileName(startedAt)}`;
+  const filePath = getMetadataFilePath(directoryPath, startedAt);
   return files.getFileSize(filePath) === null ? [] : parseEventLines(files.readText(filePath));
 }
 
 export function appendMetadataEvents(
   files: FileStorage,
-  { dataFilePath, startedAt }: Recording,
+  recording: Recording,
   events: readonly MetadataEvent[],
 ): void {
-  const filePath = `${getDirectoryPath(dataFilePath)}/${getMetadataFileName(startedAt)}`;
+  const filePath = getMetadataFilePath(getRecordingDirectory(recording), recording.startedAt);
   const sizeBytes = files.getFileSize(filePath) ?? 0;
   const isLastLineIncomplete =
     sizeBytes > 0 && files.readBytes(filePath, sizeBytes - 1, 1)[0] !== NEWLINE_BYTE;

@@ -1,5 +1,5 @@
 import type { FileStorage } from '../../services/recordingServices';
-import { getMetadataFileName } from '../format/fileNames';
+import { getMetadataFilePath } from '../format/fileNames';
 import {
   chooseDirectoryPath,
   getRecordingDirectory,
@@ -31,7 +31,7 @@ export function moveRecordingDirectory(files: FileStorage, recording: Recording)
 /** Removes the recording's own files, and its directory unless the user has added to it. */
 export function removeRecordingFiles(files: FileStorage, recording: Recording): void {
   const directoryPath = getRecordingDirectory(recording);
-  const metadataPath = `${directoryPath}/${getMetadataFileName(recording.startedAt)}`;
+  const metadataPath = getMetadataFilePath(directoryPath, recording.startedAt);
   for (const { capturePath } of listAudioCaptures(files, recording)) files.remove(capturePath);
   const ownPaths = listRecordingFiles(files, recording);
   // The metadata goes last, so whatever an interruption leaves is still listed under its name.
