@@ -1,5 +1,8 @@
 const expoPreset = require('jest-expo/jest-preset');
 
+// In UTC, the tests could not tell the local clock from the UTC one.
+process.env.TZ = 'America/Los_Angeles';
+
 const ES_MODULE_PACKAGES = [
   '(jest-)?react-native',
   '@react-native',

@@ -1,9 +1,8 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, test } from '@playwright/test';
+import { TOUCH_TARGET_SIZE } from '../src/theme/tokens';
 import { openQuickTrims, pressButtons } from './support/pressButtons';
 import { advanceTime, openApp, openPanel, WINDOW_SIZES } from './support/preview';
-
-const MINIMUM_TARGET_SIZE = 48;
 
 test.use({ viewport: WINDOW_SIZES.smallPhone });
 
@@ -40,7 +39,7 @@ test('the field and every key fit a small phone at full size', async ({ page }) 
   for (const key of await sheet.getByRole('button').all()) {
     await expect(key).toBeInViewport({ ratio: 1 });
     const { width, height } = await key.boundingBox();
-    expect(Math.min(width, height)).toBeGreaterThanOrEqual(MINIMUM_TARGET_SIZE);
+    expect(Math.min(width, height)).toBeGreaterThanOrEqual(TOUCH_TARGET_SIZE);
   }
 });
 

@@ -1,6 +1,6 @@
 import { AxeBuilder } from '@axe-core/playwright';
+import { TOUCH_TARGET_SIZE } from '../../src/theme/tokens';
 
-const MINIMUM_TARGET_SIZE = 48;
 const AXE_RULES = [
   'color-contrast',
   'button-name',
@@ -35,7 +35,7 @@ function findSmallTargets(page) {
         if (width === 0 || Math.min(width, height) > minimumSize - 0.5) return [];
         return [`target-size: ${width}×${height} ${control.ariaLabel ?? control.textContent}`];
       }),
-    MINIMUM_TARGET_SIZE,
+    TOUCH_TARGET_SIZE,
   );
 }
 

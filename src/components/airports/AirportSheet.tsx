@@ -1,14 +1,12 @@
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Airport } from '../../airports/airport';
-import { AIRPORT_DATA_DATE } from '../../airports/dataSources';
 import { useAirports } from '../../hooks/useAirports';
 import { useRuntime } from '../../hooks/useRuntime';
 import { AppText } from '../AppText';
 import { PillButton } from '../PillButton';
 import { Sheet } from '../Sheet';
+import { formatAirportDataDate } from '../formatValues';
 import { CodeField } from './CodeField';
 import { CodeKeypad } from './CodeKeypad';
 import { CodeReadout } from './CodeReadout';
@@ -72,7 +70,7 @@ function AirportSheetFooter() {
         />
       )}
       <AppText variant="caption" color="textSecondary" style={styles.credit}>
-        {t('airports.dataCredit', { date: format(parseISO(AIRPORT_DATA_DATE), 'd MMMM yyyy') })}
+        {t('airports.dataCredit', { date: formatAirportDataDate() })}
       </AppText>
     </>
   );

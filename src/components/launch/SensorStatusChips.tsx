@@ -48,7 +48,7 @@ function GpsChip() {
   const { t } = useTranslation();
   const access = useLocationAccess();
   const accuracyM = useFlightState(({ gps }) =>
-    gps.horizontalAccuracyM === null ? null : Math.round(gps.horizontalAccuracyM),
+    gps.horizontalAccuracyM === null ? null : Math.ceil(gps.horizontalAccuracyM),
   );
   if (access !== null && access !== 'granted') {
     return <StatusChip label={t(`launch.status.gps.${access}`)} isCaution />;

@@ -1,12 +1,12 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFlightState, useSettings, useUnitSet } from '../../hooks/useRuntime';
-import { formatDirection } from '../../utils/angles';
 import { convertFromSi, HPA_PER_INHG, M_PER_S_PER_KNOT } from '../../utils/units';
 import { FlightInstruments } from '../instruments/FlightInstruments';
 import type { InstrumentLayout } from '../instruments/instrumentLayout';
 import type { ReadingsSource } from '../instruments/readings';
 import type { TapeFooter } from '../instruments/VerticalTape';
+import { formatWindDirection } from '../formatValues';
 import { useAttitudeFailureText } from './useAttitudeFailureText';
 
 export interface LiveInstrumentsProps {
@@ -45,8 +45,7 @@ function useWindFooter(): TapeFooter | undefined {
     windSpeed,
   }));
   if (windSpeed === 0) return undefined;
-  // A wind from the north is reported as 360; 000 means calm.
-  const direction = windFromDeg === 0 ? '360' : formatDirection(windFromDeg);
+  const direction = formatWindDirection({ windFromDeg, windSpeed });
   const speed = Math.round(convertFromSi(windSpeed * M_PER_S_PER_KNOT, speedUnit));
   return { caption: t('panel.wind.caption'), value: t('panel.wind.value', { direction, speed }) };
 }

@@ -1,10 +1,9 @@
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AIRPORT_DATA_DATE, DATA_SOURCES } from '../../airports/dataSources';
+import { DATA_SOURCES } from '../../airports/dataSources';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
+import { formatAirportDataDate } from '../formatValues';
 
 const CREDITS = [
   ...DATA_SOURCES,
@@ -17,7 +16,7 @@ export function CreditList() {
   const { t } = useTranslation();
   const dateTexts: Partial<Record<(typeof CREDITS)[number]['id'], string>> = {
     airports: t('settings.about.dataDate', {
-      date: format(parseISO(AIRPORT_DATA_DATE), 'd MMMM yyyy'),
+      date: formatAirportDataDate(),
     }),
     magneticModel: t('settings.about.magneticModelValidity'),
   };

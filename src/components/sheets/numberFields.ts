@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import { QNH_RANGE_HPA } from '../../config/limits';
 import type { Settings } from '../../stores/settingsStore';
-import { formatDirection, wrapDegrees360 } from '../../utils/angles';
+import { wrapDegrees360 } from '../../utils/angles';
 import { stepValue, type StepDirection } from '../../utils/stepValue';
 import {
   getKnotsPerUnit,
@@ -12,6 +12,7 @@ import {
   QNH_RANGE_INHG,
 } from '../../utils/typedInput';
 import { HPA_PER_INHG, UNIT_SETS } from '../../utils/units';
+import { formatWindDirection } from '../formatValues';
 
 const WIND_DIRECTION_STEP_DEG = 10;
 const UNLIMITED_RANGE = { minimum: -Infinity, maximum: Infinity };
@@ -40,7 +41,7 @@ export function buildWindDirectionField(settings: Settings, t: TFunction): Numbe
   const { windFromDeg, headingRef } = settings;
   return {
     label: t('settings.wind.direction'),
-    valueText: formatDirection(windFromDeg),
+    valueText: formatWindDirection(settings),
     unitText: t(`settings.wind.directionUnit.${headingRef}`),
     rangeMessage: t('settings.wind.directionRange'),
     digitCount: 3,
