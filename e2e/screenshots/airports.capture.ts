@@ -3,15 +3,13 @@ import { captureState } from '../support/captureState';
 import { pressButtons } from '../support/pressButtons';
 import { openPanel } from '../support/preview';
 
-const PHONE_SIZES = ['smallPhone', 'phone'];
-
-function captureSheet(stateName, { scenario, settings, enterText, sizeNames }) {
+function captureSheet(stateName, { scenario, settings, enterText }) {
   const reachState = async (page, colorMode) => {
     await openPanel(page, { scenario, settings: { colorMode, ...settings } });
     await openAirportSheet(page);
     await enterText?.(page);
   };
-  captureState(stateName, reachState, sizeNames);
+  captureState(stateName, reachState);
 }
 
 captureState('airport-chip', (page, colorMode) =>
@@ -21,7 +19,6 @@ captureSheet('airport-sheet', {});
 captureSheet('airport-sheet-selected', { settings: { lastAirportCode: 'KPAO' } });
 captureSheet('airport-sheet-metric', {
   settings: { lastAirportCode: 'EGLL', units: 'm_kmh', headingRef: 'true' },
-  sizeNames: PHONE_SIZES,
 });
 captureSheet('airport-sheet-no-position', {
   scenario: 'locationDenied',
@@ -33,9 +30,7 @@ captureSheet('airport-keypad-digits', {
     await typeOnKeypad(page, 'E');
     await pressButtons(page, '123', '1');
   },
-  sizeNames: PHONE_SIZES,
 });
 captureSheet('airport-not-found', {
   enterText: (page) => typeOnKeypad(page, 'ZZZZ'),
-  sizeNames: PHONE_SIZES,
 });

@@ -4,10 +4,9 @@ import { advanceTime, openPanel, WINDOW_SIZES } from '../support/preview';
 
 // The map loads only while the clock runs, so the sizes that show it come first.
 const ALL_SIZES = [...new Set(['tabletPortrait', 'splitScreen', ...Object.keys(WINDOW_SIZES)])];
-const SMALL_SIZES = ['splitScreen', 'smallPhone'];
 const TRIMS = { pitchZeroDeg: 2.5, rollOffsetDeg: -1.2, magHeadingOffsetDeg: 4 };
 
-/** `durationS` counts from the end of alignment. Without `sizeNames` every size is captured. */
+/** `durationS` counts from the end of alignment. */
 const PANEL_STATES = {
   climbingTurn: { durationS: 14, settings: { lastAirportCode: 'KPAO' } },
   everyCue: {
@@ -30,21 +29,20 @@ const PANEL_STATES = {
   locationDenied: { durationS: 1, scenario: 'locationDenied', calibration: TRIMS },
   attitudeFailed: { durationS: 6, scenario: 'gyroStopped' },
   spiralDive: { durationS: 18, scenario: 'spiralDive' },
-  noseHigh: { durationS: 16, scenario: 'noseHighUpset', sizeNames: SMALL_SIZES },
-  inverted: { durationS: 40, scenario: 'aerobatics', sizeNames: SMALL_SIZES },
-  highAltitude: { durationS: 2, scenario: 'pressurizedCabin', sizeNames: SMALL_SIZES },
+  noseHigh: { durationS: 16, scenario: 'noseHighUpset' },
+  inverted: { durationS: 40, scenario: 'aerobatics' },
+  highAltitude: { durationS: 2, scenario: 'pressurizedCabin' },
   cabinAltitude: {
     durationS: 2,
     scenario: 'pressurizedCabin',
     settings: { altSource: 'baro' },
-    sizeNames: SMALL_SIZES,
   },
-  belowSeaLevel: { durationS: 2, scenario: 'belowSeaLevel', sizeNames: SMALL_SIZES },
-  crossCheck: { durationS: 4, scenario: 'heavyVibration', sizeNames: SMALL_SIZES },
-  deviceMoved: { durationS: 10, scenario: 'deviceMoved', sizeNames: SMALL_SIZES },
-  flatMount: { durationS: 10, scenario: 'tableRoll', sizeNames: SMALL_SIZES },
-  pitchZeroHint: { durationS: 2, scenario: 'untrimmedMountParked', sizeNames: SMALL_SIZES },
-  pitchZeroFlag: { durationS: 25, scenario: 'untrimmedMount', sizeNames: SMALL_SIZES },
+  belowSeaLevel: { durationS: 2, scenario: 'belowSeaLevel' },
+  crossCheck: { durationS: 4, scenario: 'heavyVibration' },
+  deviceMoved: { durationS: 10, scenario: 'deviceMoved' },
+  flatMount: { durationS: 10, scenario: 'tableRoll' },
+  pitchZeroHint: { durationS: 2, scenario: 'untrimmedMountParked' },
+  pitchZeroFlag: { durationS: 25, scenario: 'untrimmedMount' },
 };
 
 captureState(
@@ -65,19 +63,16 @@ captureState(
       page.getByTestId('pitch-rung-90').evaluate((rung) => rung.style.opacity === '0');
     while (await isZenithHidden()) await advanceTime(page, 0.2);
   },
-  ['smallPhone'],
+  ALL_SIZES,
 );
 
-for (const [
-  stateName,
-  { durationS, sizeNames = ALL_SIZES, settings, ...options },
-] of Object.entries(PANEL_STATES)) {
+for (const [stateName, { durationS, settings, ...options }] of Object.entries(PANEL_STATES)) {
   captureState(
     `panel-${stateName}`,
     async (page, colorMode) => {
       await openPanel(page, { ...options, settings: { ...settings, colorMode } });
       await advanceTime(page, durationS);
     },
-    sizeNames,
+    ALL_SIZES,
   );
 }

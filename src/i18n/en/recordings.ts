@@ -27,7 +27,11 @@ export const recordings = {
     minutes: '{{minutes}} min',
     hours: '{{hours}} h {{minutes}} min',
   },
-  size: { kilobytes: '{{value}} kB', megabytes: '{{value}} MB', gigabytes: '{{value}} GB' },
+  size: {
+    kilobytes: '{{value}}\u00a0kB',
+    megabytes: '{{value}}\u00a0MB',
+    gigabytes: '{{value}}\u00a0GB',
+  },
   gLoad: '{{value}} g',
   peak: 'Peak',
   utcTime: '{{time}} UTC',
