@@ -18,10 +18,10 @@ test.each([
 });
 
 test.each([
-  [120, '1 kB'],
-  [999_500, '1.0 MB'],
-  [21_400_000, '21 MB'],
-  [999_700_000, '1.0 GB'],
+  [120, '1\u00a0kB'],
+  [999_500, '1.0\u00a0MB'],
+  [21_400_000, '21\u00a0MB'],
+  [999_700_000, '1.0\u00a0GB'],
 ])('a size of %d bytes reads %s', (sizeBytes, expectedText) => {
   expect(formatFileSize(sizeBytes)).toBe(expectedText);
 });
