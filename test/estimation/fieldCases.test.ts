@@ -118,6 +118,7 @@ describe.each([
   { label: 'with GPS', sensorErrors: COCKPIT_SENSORS, outages: [] },
   { label: 'with GPS and noise-free sensors', sensorErrors: NOISE_FREE_SENSORS, outages: [] },
   { label: 'without GPS', sensorErrors: COCKPIT_SENSORS, outages: NO_GPS },
+  { label: 'without GPS or vibration', sensorErrors: NOISE_FREE_SENSORS, outages: NO_GPS },
 ])('when the device is lifted from the lap into a mount, $label', ({ sensorErrors, outages }) => {
   let flight;
   beforeAll(() => {

@@ -170,7 +170,7 @@ test('a GPS receiver that is up to 10 m/s wrong in a steep turn does not mislead
   expect(flight.getRow(120).status).toBe('valid');
 });
 
-test.each([0.3, 0.6])('a step of %d°/s in the gyro bias is learned in flight', (stepDegPerS) => {
+test.each([0.3, 0.6, 1])('a step of %d°/s in the gyro bias is learned in flight', (stepDegPerS) => {
   const gyro = (sample) =>
     sample.timestampS > 100 ? { ...sample, z: sample.z + (stepDegPerS * Math.PI) / 180 } : sample;
   const flight = new SimulatedFlight(TURNING_FLIGHT, { faults: { gyro } }).flyUntil(240);
@@ -217,4 +217,26 @@ test.each([45, 140, 250])('the horizon converges without GPS at %d kt', (speedKt
   }).flyUntil(240);
   expect(flight.getWorstValidErrorDeg()).toBeLessThan(5);
   expect(flight.getWorstErrorDeg(160)).toBeLessThan(3.5);
+});
+
+test('a start in a turn at 240 kt without GPS does not mislead', () => {
+  const flight = new SimulatedFlight({
+    ...STRAIGHT_FLIGHT,
+    outages: NO_GPS,
+    initialState: { speedKt: 240, rollDeg: 25 },
+    maneuvers: [{ durationS: 70, rollDeg: 25 }, { durationS: 60 }],
+  }).flyUntil(130);
+  expect(flight.getWorstValidErrorDeg()).toBeLessThan(5);
+  expect(flight.getRow(130).status).toBe('valid');
+});
+
+test('a slow roll into a shallow turn at 200 kt without GPS does not mislead', () => {
+  const flight = new SimulatedFlight({
+    ...STRAIGHT_FLIGHT,
+    outages: NO_GPS,
+    initialState: { speedKt: 200 },
+    maneuvers: [{ durationS: 40 }, { durationS: 120, rollDeg: 12, rollRateDegPerS: 0.15 }],
+  }).flyUntil(160);
+  expect(flight.getWorstValidErrorDeg()).toBeLessThan(5);
+  expect(flight.getRow(160).status).toBe('valid');
 });

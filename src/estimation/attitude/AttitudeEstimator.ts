@@ -162,7 +162,7 @@ export class AttitudeEstimator {
 
     if (isAligning) alignment.addStep(step.durationS, motion, flightPhase.isInFlight);
     this.compareMountWithTrims(step.durationS);
-    this.degradation.update(step.durationS, solver.getHorizonSigmaRad(this.mountYaw.variance));
+    this.degradation.update(step.durationS, this.mountYaw.variance);
     this.updateTurnRate(step);
   }
 

@@ -9,6 +9,7 @@ import { GravityAiding } from './aiding/GravityAiding';
 import { MagneticHeadingAiding } from './aiding/MagneticHeadingAiding';
 import { MeanAirspeedAiding } from './aiding/MeanAirspeedAiding';
 import { ZeroRateAiding } from './aiding/ZeroRateAiding';
+import { estimateInitialAirspeedMPerS, TYPICAL_AIRSPEED_M_PER_S } from './filter/assumedAirspeed';
 import { DeferredPriors } from './filter/DeferredPriors';
 import { FilterInitializer } from './filter/FilterInitializer';
 import { FilterPropagator } from './filter/FilterPropagator';
@@ -24,8 +25,6 @@ import { MountModel } from './MountModel';
 import { createVector, getDownAxis } from './vectors';
 
 const LEVELING_DURATION_S = 1.5;
-/** Assumed in flight until GPS or a turn shows the airspeed. */
-const TYPICAL_AIRSPEED_M_PER_S = 50;
 const MIN_TAKE_OFF_SPEED_M_PER_S = 10;
 const MAX_PARKED_SPEED_M_PER_S = 1;
 const MAX_FORCE_ANGLE_RAD = 15 * RADIANS_PER_DEGREE;
@@ -66,7 +65,7 @@ export class AttitudeSolver {
 
   readonly flightPhase = new FlightPhaseMonitor(this.filter, this.flightAxes, this.motion);
   readonly deviceMotion = new DeviceMotionMonitor(this.filter, this.flightAxes, this.motion);
-  private readonly groundMount = new GroundMountMonitor(this.mountModel, this.motion);
+  readonly groundMount = new GroundMountMonitor(this.mountModel, this.motion);
 
   /** The filter has no attitude, and is averaging the accelerometer for one. */
   isLeveling = true;
@@ -86,6 +85,7 @@ export class AttitudeSolver {
     this.isLeveling = true;
     this.levelingAverage.reset();
     this.deviceMotion.reset();
+    this.groundMount.reset();
     this.gpsAiding.reset();
     this.altitudeAiding.reset();
     this.magneticAiding.reset();
@@ -110,10 +110,10 @@ export class AttitudeSolver {
     return this.deviceMotion.isDisplaced || this.hasMountChanged;
   }
 
-  /** Returns the uncertainty of the aircraft's tilt. The mount yaw adds to it in a bank or climb. */
-  getHorizonSigmaRad(mountYawVariance: number): number {
+  /** Returns the uncertainty that the mount yaw adds to the aircraft's tilt in a bank or climb. */
+  getMountYawTiltSigmaRad(mountYawVariance: number): number {
     const tiltCosine = this.flightAxes.transformToNed(this.vector, DOWN)[2];
-    return Math.sqrt(this.filter.getTiltSigmaRad() ** 2 + mountYawVariance * (1 - tiltCosine ** 2));
+    return Math.sqrt(mountYawVariance * Math.max(1 - tiltCosine ** 2, 0));
   }
 
   processStep(step: InertialStep, isAligning: boolean): void {
@@ -150,7 +150,8 @@ export class AttitudeSolver {
       initializer.resetMountAngles(mountModel.getPitchRad(forceMPerS2));
     }
     const { isInFlight } = this.flightPhase;
-    const speedMPerS = this.groundSpeedMPerS ?? (isInFlight ? TYPICAL_AIRSPEED_M_PER_S : 0);
+    const speedMPerS =
+      this.groundSpeedMPerS ?? (isInFlight ? estimateInitialAirspeedMPerS(this.motion) : 0);
     initializer.resetTilt(forceMPerS2, rateRadPerS, speedMPerS);
     initializer.resetVelocityToRest();
     if (isInFlight) initializer.resetAirVelocity(speedMPerS, 'assumed');
@@ -168,6 +169,7 @@ export class AttitudeSolver {
 
   private enterFlight(): void {
     const { filter, initializer, mountModel, vector } = this;
+    this.groundMount.reset();
     const rollSpeedMPerS = this.flightAxes.update().airVelocityMPerS[0];
     const isTakingOff = rollSpeedMPerS > MIN_TAKE_OFF_SPEED_M_PER_S;
     // On the take-off roll the specific force leans forward; in a turn the vertical leans sideways.
@@ -227,7 +229,7 @@ export class AttitudeSolver {
     this.zeroRateAiding.update(step, isStationary, isParked);
 
     if (isAligning) this.mountModel.detectKind(motion.forceMPerS2);
-    else if (this.groundMount.detectChange(step.durationS)) this.handleMountChange();
+    else if (this.groundMount.detectChange(step)) this.handleMountChange();
   }
 
   private handleMountChange(): void {

@@ -7,6 +7,7 @@ import type { FilterInitializer } from '../filter/FilterInitializer';
 import type { NavigationFilter } from '../filter/NavigationFilter';
 import { SparseRow } from '../filter/SparseRow';
 import type { InertialStep } from '../filter/StrapdownIntegrator';
+import { DriftMonitor } from '../monitors/DriftMonitor';
 import { GpsConsistencyMonitor } from '../monitors/GpsConsistencyMonitor';
 import { InnovationMonitor } from '../monitors/InnovationMonitor';
 import { createVector } from '../vectors';
@@ -30,6 +31,7 @@ const AIDING_TIMEOUT_S = 3.5;
 export class GpsVelocityAiding {
   readonly consistency = new GpsConsistencyMonitor();
   readonly innovations = new InnovationMonitor();
+  readonly drift = new DriftMonitor();
 
   private isHeadingAligned = false;
   private fusionAgeS = Infinity;
@@ -57,7 +59,10 @@ export class GpsVelocityAiding {
   update(step: InertialStep, isInFlight: boolean): void {
     const { consistency, feed } = this;
     this.fusionAgeS += step.durationS;
-    if (!this.isActive()) this.innovations.reset();
+    if (!this.isActive()) {
+      this.innovations.reset();
+      this.drift.reset();
+    }
     if (!feed.takePendingFix(step.endTimestampS)) return;
     if (!isInFlight && vec3.length(feed.velocityNedMPerS) < MIN_GROUND_SPEED_M_PER_S) {
       this.reset();
@@ -73,6 +78,7 @@ export class GpsVelocityAiding {
     const isWithinGate = innovationSigmas <= GATE_SIGMAS;
     const verdict = consistency.judgeFix(isWithinGate, this.innovationMPerS, feed.timestampS);
     if (verdict === 'fuse') {
+      this.drift.addInnovation(this.innovationMPerS, innovationSigmas);
       if (this.innovations.isRaised()) {
         this.filter.covariance.addVariance(GYRO_BIAS, 3, BIAS_ADAPTATION_RAD_PER_S ** 2);
       }

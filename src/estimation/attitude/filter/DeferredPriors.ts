@@ -10,9 +10,13 @@ import { SparseRow } from './SparseRow';
 
 export const MOUNT_YAW_SIGMA_RAD = 0.15;
 /** With GPS, straight flight shows the mount yaw, but only as far as the wind is known. */
-const STRAIGHT_FLIGHT_YAW_SIGMA_RAD = 0.07;
+const STRAIGHT_FLIGHT_YAW_SIGMA_RAD = 0.12;
 const AIRSPEED_SIGMA_M_PER_S = 20;
-const MIN_BANK_RAD = 5 * RADIANS_PER_DEGREE;
+const MIN_MOUNT_YAW_BANK_RAD = 5 * RADIANS_PER_DEGREE;
+/** Small, because too low an assumed airspeed makes the estimated bank too shallow. */
+const MIN_AIRSPEED_BANK_RAD = 1 * RADIANS_PER_DEGREE;
+/** Without GPS, a larger tilt uncertainty lets a wrong mount yaw absorb the tilt error. */
+const MAX_UNAIDED_TILT_SIGMA_RAD = 3 * RADIANS_PER_DEGREE;
 const MIN_TURN_RATE_RAD_PER_S = 2 * RADIANS_PER_DEGREE;
 
 /**
@@ -45,17 +49,24 @@ export class DeferredPriors {
       this.isAwaitingFix = false;
       this.addMountYawPrior(STRAIGHT_FLIGHT_YAW_SIGMA_RAD);
     }
-    if (this.isAwaitingBank && this.isBanked()) {
+    if (this.isAwaitingBank && this.isMountYawObservable(isGpsAided)) {
       this.isAwaitingFix = false;
       this.isAwaitingBank = false;
       this.addMountYawPrior(MOUNT_YAW_SIGMA_RAD);
     }
-    if (this.isAirspeedDeferred && (this.isBanked() || this.isTurning())) this.addAirspeedPrior();
+    if (this.isAirspeedDeferred && (this.isBanked(MIN_AIRSPEED_BANK_RAD) || this.isTurning())) {
+      this.addAirspeedPrior();
+    }
   }
 
-  private isBanked(): boolean {
+  private isMountYawObservable(isGpsAided: boolean): boolean {
+    const isTiltKnown = isGpsAided || this.filter.getTiltSigmaRad() < MAX_UNAIDED_TILT_SIGMA_RAD;
+    return isTiltKnown && this.isBanked(MIN_MOUNT_YAW_BANK_RAD);
+  }
+
+  private isBanked(minBankRad: number): boolean {
     const bankSine = Math.abs(this.flightAxes.transformToNed(this.vector, RIGHT)[2]);
-    return bankSine > MIN_BANK_RAD + this.filter.getTiltSigmaRad();
+    return bankSine > minBankRad + this.filter.getTiltSigmaRad();
   }
 
   private isTurning(): boolean {

@@ -9,6 +9,8 @@ import type { InertialSensorMonitor } from './InertialSensorMonitor';
 const MAX_CONVERGED_SIGMA_RAD = 2.4 * RADIANS_PER_DEGREE;
 /** Once converged, the filter stays so up to this. */
 const MIN_DIVERGED_SIGMA_RAD = 3 * RADIANS_PER_DEGREE;
+/** Stricter, because a mount that is turned toward the pilot lies in the tail of the yaw's prior. */
+const MAX_MOUNT_YAW_TILT_SIGMA_RAD = 1.6 * RADIANS_PER_DEGREE;
 const MIN_UNAIDED_AIRSPEED_M_PER_S = 13;
 const MAX_SWAY_G = 0.12;
 const MAX_SWAY_RATE_DEVIATION_RAD_PER_S = 5 * RADIANS_PER_DEGREE;
@@ -35,14 +37,18 @@ export class DegradationMonitor {
     this.holdRemainingS = HOLD_DURATION_S;
   }
 
-  update(durationS: number, horizonSigmaRad: number): void {
+  update(durationS: number, mountYawVariance: number): void {
     const { solver } = this;
+    const mountYawSigmaRad = solver.getMountYawTiltSigmaRad(mountYawVariance);
+    const horizonSigmaRad = Math.hypot(solver.filter.getTiltSigmaRad(), mountYawSigmaRad);
     const limitRad = this.hasConverged ? MIN_DIVERGED_SIGMA_RAD : MAX_CONVERGED_SIGMA_RAD;
     this.hasConverged =
       !solver.isLeveling &&
       !this.isTooSlowToFlyUnaided() &&
       horizonSigmaRad < limitRad &&
+      mountYawSigmaRad < MAX_MOUNT_YAW_TILT_SIGMA_RAD &&
       !solver.flightDirectionAiding.innovations.isHigh() &&
+      !solver.gpsAiding.drift.isDrifting &&
       !solver.gpsAiding.innovations.isHigh();
     if (this.hasConverged) this.wasSaturated = false;
 
@@ -65,6 +71,12 @@ export class DegradationMonitor {
     );
   }
 
+  /** Without GPS, smooth straight flight passes for the ground. */
+  private isUnaidedMountChangeSuspected(): boolean {
+    const { groundMount, groundSpeedMPerS } = this.solver;
+    return groundSpeedMPerS === null && groundMount.isChangeSuspected;
+  }
+
   /** Vibration near the sample rate appears as a slow swaying force that no rotation goes with. */
   private hasAliasedVibration(): boolean {
     const { motion } = this.solver;
@@ -79,7 +91,7 @@ export class DegradationMonitor {
     if (this.wasSaturated) return 'gyroSaturated';
     if (sensors.hasLowRate()) return 'lowSampleRate';
     if (sensors.hasExcessiveVibration() || this.hasAliasedVibration()) return 'highVibration';
-    if (solver.deviceMotion.isAbrupt) return 'abruptMotion';
+    if (solver.deviceMotion.isAbrupt || this.isUnaidedMountChangeSuspected()) return 'abruptMotion';
     if (solver.gpsAiding.consistency.isInconsistent) return 'gpsInconsistent';
     if (this.hasConverged) return null;
     return solver.flightPhase.isInFlight && solver.groundSpeedMPerS === null
