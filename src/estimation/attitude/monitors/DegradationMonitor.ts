@@ -11,6 +11,8 @@ const MAX_CONVERGED_SIGMA_RAD = 2.4 * RADIANS_PER_DEGREE;
 const MIN_DIVERGED_SIGMA_RAD = 3 * RADIANS_PER_DEGREE;
 /** Stricter, because a mount that is turned toward the pilot lies in the tail of the yaw's prior. */
 const MAX_MOUNT_YAW_TILT_SIGMA_RAD = 1.6 * RADIANS_PER_DEGREE;
+const MAX_LIGHT_TURBULENCE_G = 0.06;
+const UNAIDED_SIGMA_GAIN_PER_G = 15;
 const MIN_UNAIDED_AIRSPEED_M_PER_S = 13;
 const MAX_SWAY_G = 0.12;
 const MAX_SWAY_RATE_DEVIATION_RAD_PER_S = 5 * RADIANS_PER_DEGREE;
@@ -40,7 +42,7 @@ export class DegradationMonitor {
   update(durationS: number, mountYawVariance: number): void {
     const { solver } = this;
     const mountYawSigmaRad = solver.getMountYawTiltSigmaRad(mountYawVariance);
-    const horizonSigmaRad = Math.hypot(solver.filter.getTiltSigmaRad(), mountYawSigmaRad);
+    const horizonSigmaRad = Math.hypot(this.getTiltSigmaRad(), mountYawSigmaRad);
     const limitRad = this.hasConverged ? MIN_DIVERGED_SIGMA_RAD : MAX_CONVERGED_SIGMA_RAD;
     this.hasConverged =
       !solver.isLeveling &&
@@ -59,6 +61,15 @@ export class DegradationMonitor {
       this.reason = cause;
       this.holdRemainingS = HOLD_DURATION_S;
     }
+  }
+
+  /** Until GPS has shown the flight, gusts mislead the filter by more than its covariance admits. */
+  private getTiltSigmaRad(): number {
+    const { filter, flightPhase, motion } = this.solver;
+    const sigmaRad = filter.getTiltSigmaRad();
+    if (!flightPhase.isInFlight || flightPhase.isConfirmedByGps) return sigmaRad;
+    const excessTurbulenceG = Math.max(motion.getTurbulenceG() - MAX_LIGHT_TURBULENCE_G, 0);
+    return sigmaRad * (1 + UNAIDED_SIGMA_GAIN_PER_G * excessTurbulenceG);
   }
 
   /** The flight direction, which is then the only aid, holds only at flying speed. */

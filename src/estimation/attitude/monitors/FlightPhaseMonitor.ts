@@ -43,9 +43,9 @@ const MIN_TAXI_TURN_DURATION_S = 5;
 /** Decides between flight and ground. In doubt it chooses flight: gravity aiding levels a turn. */
 export class FlightPhaseMonitor {
   isInFlight = true;
-
   /** GPS has shown flight, and only GPS can end it. */
-  private isConfirmedByGps = false;
+  isConfirmedByGps = false;
+
   /** Without GPS, the inertial sensors have shown flight; it is not merely assumed. */
   private hasSeenFlight = false;
   private groundEvidenceAgeS = Infinity;
