@@ -55,16 +55,17 @@ captureState(
   ALL_SIZES,
 );
 
-captureState(
-  'panel-vertical',
-  async (page, colorMode) => {
-    await openPanel(page, { scenario: 'aerobatics', settings: { colorMode } });
-    const isZenithHidden = () =>
-      page.getByTestId('pitch-rung-90').evaluate((rung) => rung.style.opacity === '0');
-    while (await isZenithHidden()) await advanceTime(page, 0.2);
-  },
-  ALL_SIZES,
-);
+async function flyToVertical(page, colorMode) {
+  await openPanel(page, { scenario: 'aerobatics', settings: { colorMode } });
+  const isZenithHidden = () =>
+    page.getByTestId('pitch-rung-90').evaluate((rung) => rung.style.opacity === '0');
+  while (await isZenithHidden()) await advanceTime(page, 0.2);
+}
+
+// The loop passes the vertical faster than the window can be resized.
+for (const sizeName of ALL_SIZES) {
+  captureState(`panel-vertical-${sizeName}`, flyToVertical, [sizeName]);
+}
 
 for (const [stateName, { durationS, settings, ...options }] of Object.entries(PANEL_STATES)) {
   captureState(
