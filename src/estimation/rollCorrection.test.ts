@@ -16,7 +16,7 @@ function createSamples(getForceG, durationS = 3) {
 }
 
 describe('measureLevelTilt', () => {
-  it('measures both axes of a flat device', () => {
+  test('measures both axes of a flat device', () => {
     const samples = createSamples(() => [computeSine(2), computeSine(-3), 1]);
 
     expect(measureLevelTilt(samples, TOP_EDGE_LEFT_MOUNT, null)).toEqual({
@@ -25,7 +25,7 @@ describe('measureLevelTilt', () => {
     });
   });
 
-  it('measures only the lateral axis of an upright device', () => {
+  test('measures only the lateral axis of an upright device', () => {
     const samples = createSamples(() => [1, computeSine(3), 0]);
 
     expect(measureLevelTilt(samples, TOP_EDGE_LEFT_MOUNT, { xDeg: 1, yDeg: -1 })).toEqual({
@@ -34,7 +34,7 @@ describe('measureLevelTilt', () => {
     });
   });
 
-  it('measures through engine vibration', () => {
+  test('measures through engine vibration', () => {
     const samples = createSamples((timeS) => [
       computeSine(2) + 0.3 * Math.sin(2 * Math.PI * 37 * timeS),
       0,
@@ -44,25 +44,25 @@ describe('measureLevelTilt', () => {
     expect(measureLevelTilt(samples, FLAT_MOUNT, null).xDeg).toBeCloseTo(2, 1);
   });
 
-  it('reports a device that tilts by 3° during the measurement', () => {
+  test('reports a device that tilts by 3° during the measurement', () => {
     const samples = createSamples((timeS) => [computeSine(timeS), 0, 1]);
 
     expect(measureLevelTilt(samples, FLAT_MOUNT, null)).toBe('moved');
   });
 
-  it('reports a device that is shaken about its level position', () => {
+  test('reports a device that is shaken about its level position', () => {
     const samples = createSamples((timeS) => [0.2 * Math.sin(2 * Math.PI * 2 * timeS), 0, 1]);
 
     expect(measureLevelTilt(samples, FLAT_MOUNT, null)).toBe('moved');
   });
 
-  it('reports a tilt above 10°', () => {
+  test('reports a tilt above 10°', () => {
     const samples = createSamples(() => [computeSine(12), 0, 1]);
 
     expect(measureLevelTilt(samples, FLAT_MOUNT, null)).toBe('notLevel');
   });
 
-  it.each([0, 1])('reports samples that end after %d s', (durationS) => {
+  test.each([0, 1])('reports samples that end after %d s', (durationS) => {
     const samples = createSamples(() => [0, 0, 1], durationS);
 
     expect(measureLevelTilt(samples, FLAT_MOUNT, null)).toBe('noData');
@@ -70,7 +70,7 @@ describe('measureLevelTilt', () => {
 });
 
 describe('computeRollOffsetDeg', () => {
-  it.each([
+  test.each([
     ['flat', FLAT_MOUNT, -2],
     ['upright, top edge left', TOP_EDGE_LEFT_MOUNT, 3],
     ['upright, top edge right', TOP_EDGE_RIGHT_MOUNT, -3],
@@ -78,7 +78,7 @@ describe('computeRollOffsetDeg', () => {
     expect(computeRollOffsetDeg({ xDeg: 2, yDeg: 3 }, mount, 0)).toBeCloseTo(expectedDeg);
   });
 
-  it('increases with the lean of the mount', () => {
+  test('increases with the lean of the mount', () => {
     expect(computeRollOffsetDeg({ xDeg: 0, yDeg: 3 }, TOP_EDGE_LEFT_MOUNT, 45)).toBeCloseTo(
       4.24,
       1,

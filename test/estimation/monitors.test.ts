@@ -240,3 +240,25 @@ test('a slow roll into a shallow turn at 200 kt without GPS does not mislead', (
   expect(flight.getWorstValidErrorDeg()).toBeLessThan(5);
   expect(flight.getRow(160).status).toBe('valid');
 });
+
+test.each([
+  { gapS: 300, isInFlight: true },
+  { gapS: 900, isInFlight: false },
+])(
+  'at rest without GPS after a $gapS s suspension, isInFlight is $isInFlight',
+  ({ gapS, isInFlight }) => {
+    const endS = 20 + gapS;
+    const flight = new SimulatedFlight(
+      {
+        maneuvers: [{ durationS: 30 }, { durationS: 60, speedKt: 0, isOnGround: true }],
+        outages: [
+          { sensor: 'gyro', startS: 20, endS },
+          { sensor: 'accelerometer', startS: 20, endS },
+          { sensor: 'gps', startS: 20 },
+        ],
+      },
+      { rowIntervalS: 1 },
+    ).flyUntil(endS + 150);
+    expect(flight.getRow(endS + 150).isInFlight).toBe(isInFlight);
+  },
+);

@@ -7,7 +7,7 @@ import type { MotionStatistics } from './monitors/MotionStatistics';
 import type { AlignmentState } from './types';
 import { createVector } from './vectors';
 
-const ALIGNMENT_DURATION_S = 10;
+export const ALIGNMENT_DURATION_S = 10;
 /** The low-passed force still contains vibration until then. */
 const SETTLING_DURATION_S = 0.5;
 const MAX_FORCE_DEVIATION_M_PER_S2 = 0.05 * STANDARD_GRAVITY_M_PER_S2;

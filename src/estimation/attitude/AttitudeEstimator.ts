@@ -45,7 +45,7 @@ export class AttitudeEstimator {
     if (!gyro.acceptSample(sample)) return;
     const { intervalS } = gyro;
     if (intervalS === 0) {
-      this.solver.flightPhase.forgetGroundEvidence();
+      this.solver.flightPhase.registerSampleGap(sample.timestampS - this.integrator.gyroTimestampS);
       this.solver.restartLeveling();
     }
     if (gyro.isSaturated) {

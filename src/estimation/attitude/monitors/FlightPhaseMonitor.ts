@@ -14,6 +14,8 @@ const MAX_LANDED_SPEED_M_PER_S = 5 * M_PER_S_PER_KNOT;
 const LANDED_DURATION_S = 10;
 /** Without GPS, flight is assumed this long after the last sign of being on the ground. */
 const GROUND_EVIDENCE_TIMEOUT_S = 30;
+/** After a longer sample gap, flight is only assumed until GPS shows it again. */
+const CONFIRMATION_TIMEOUT_S = 600;
 
 const MAX_QUIET_VIBRATION_G = 0.025;
 const MAX_QUIET_LOAD_DEVIATION_G = 0.015;
@@ -68,8 +70,12 @@ export class FlightPhaseMonitor {
     this.isInFlight = this.isConfirmedByGps || this.groundEvidenceAgeS > GROUND_EVIDENCE_TIMEOUT_S;
   }
 
-  /** The aircraft may have taken off while no samples arrived. */
-  forgetGroundEvidence(): void {
+  /** The aircraft may have taken off while no samples arrived, or landed if `gapS` is long. */
+  registerSampleGap(gapS: number): void {
+    if (gapS > CONFIRMATION_TIMEOUT_S) {
+      this.hasSeenFlight ||= this.isConfirmedByGps;
+      this.isConfirmedByGps = false;
+    }
     this.groundEvidenceAgeS = Infinity;
     this.quietTimer.reset();
   }
