@@ -9,11 +9,11 @@ import { NoseArrowButton } from '../components/launch/NoseArrowButton';
 import { SensorStatusChips } from '../components/launch/SensorStatusChips';
 import { PillButton } from '../components/PillButton';
 import { ProgressBar } from '../components/ProgressBar';
+import { ALIGNMENT_DURATION_S } from '../estimation/attitude/Alignment';
 import { useAlignment } from '../hooks/useAlignment';
 import { useFlightState, useServices } from '../hooks/useRuntime';
 import { TOUCH_TARGET_SIZE } from '../theme/tokens';
 
-const ALIGNMENT_DURATION_S = 10;
 const MARK_SIZE = 76;
 
 export function AlignmentScreen() {
