@@ -3,7 +3,7 @@ import { vec3, type quat } from 'gl-matrix';
 import { RADIANS_PER_DEGREE, wrapDegrees180 } from '../../src/utils/angles';
 import {
   METERS_PER_FOOT,
-  METERS_PER_NAUTICAL_MILE,
+  METERS_PER_DEGREE,
   M_PER_S_PER_KNOT,
   STANDARD_GRAVITY_M_PER_S2,
 } from '../../src/utils/units';
@@ -14,7 +14,6 @@ import { applyAngularRate, createRotation, getEulerAngles } from './rotations';
 const CONTROL_LAG_S = 0.12;
 const GUST_DECAY_S = 3;
 const LIFT_OFF_LAG_S = 3;
-const METERS_PER_DEGREE = 60 * METERS_PER_NAUTICAL_MILE;
 
 /**
  * A kinematic aircraft that moves through the air along its nose. Its acceleration is the

@@ -10,6 +10,8 @@ import { SensorClock } from './SensorClock';
 const MINIMUM_PUBLISH_INTERVAL_S = 0.015;
 /** Snapshots continue at this interval when the gyro is silent. */
 const IDLE_PUBLISH_INTERVAL_MS = 50;
+/** Half of that interval, so that a timer that fires early still publishes. */
+const MINIMUM_IDLE_DURATION_S = 0.025;
 
 export interface GLoadSample {
   readonly timestampS: number;
@@ -58,7 +60,7 @@ export class FlightSession {
     const { display, location, system } = this.services;
     const clock = new SensorClock(() => system.getMonotonicTimeMs());
     const idleTimer = setInterval(() => {
-      this.publishStateIfDue(clock.getTimeS(), IDLE_PUBLISH_INTERVAL_MS / 2000);
+      this.publishStateIfDue(clock.getTimeS(), MINIMUM_IDLE_DURATION_S);
     }, IDLE_PUBLISH_INTERVAL_MS);
 
     this.subscriptions = [

@@ -2,6 +2,8 @@ export const STANDARD_GRAVITY_M_PER_S2 = 9.80665;
 export const STANDARD_PRESSURE_HPA = 1013.25;
 export const METERS_PER_FOOT = 0.3048;
 export const METERS_PER_NAUTICAL_MILE = 1852;
+/** One minute of latitude is one nautical mile. */
+export const METERS_PER_DEGREE = 60 * METERS_PER_NAUTICAL_MILE;
 export const M_PER_S_PER_KNOT = METERS_PER_NAUTICAL_MILE / 3600;
 export const M_PER_S_PER_FPM = METERS_PER_FOOT / 60;
 export const HPA_PER_INHG = 33.8639;

@@ -3,7 +3,8 @@ import type { GpsState } from '../flightState';
 import type { GpsSample } from '../samples';
 import { StreamAge } from './StreamAge';
 
-const FIX_TIMEOUT_S = 3;
+/** GPS counts as lost after this long without a usable fix. */
+export const FIX_TIMEOUT_S = 3;
 /** Coarser fixes come from cell towers or Wi-Fi, not from satellites. */
 const MAXIMUM_HORIZONTAL_ACCURACY_M = 100;
 const MINIMUM_TRACK_SPEED_M_PER_S = 5 * M_PER_S_PER_KNOT;

@@ -1,10 +1,9 @@
 import type { LocationObjectCoords } from 'expo-location';
 import type { LocationFix } from '../../estimation/samples';
 import { RADIANS_PER_DEGREE, wrapDegrees180 } from '../../utils/angles';
-import { METERS_PER_NAUTICAL_MILE } from '../../utils/units';
+import { METERS_PER_DEGREE } from '../../utils/units';
 import { getGeoidHeightM } from '../../utils/geoid';
 
-const METERS_PER_DEGREE = 60 * METERS_PER_NAUTICAL_MILE;
 const MAXIMUM_STATIONARY_DISPLACEMENT_M = 5;
 
 /** Returns null for an invalid position. iOS marks every invalid value as negative. */

@@ -1,10 +1,10 @@
 import { vec3 } from 'gl-matrix';
 
 import { RADIANS_PER_DEGREE } from '../../../utils/angles';
+import { FIX_TIMEOUT_S } from '../../airData/GpsTracker';
 import type { GpsSample } from '../../samples';
 import { createVector } from '../vectors';
 
-const FIX_TIMEOUT_S = 3;
 const MAX_GROUND_SPEED_M_PER_S = 500;
 /** Receivers report no track at rest. */
 const MAX_TRACKLESS_SPEED_M_PER_S = 2;
